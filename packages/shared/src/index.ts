@@ -1,0 +1,2 @@
+export * from './label-scan';
+export * from './product';
