@@ -1,0 +1,63 @@
+import type { Intent } from './intent';
+
+/**
+ * Entries separated by white space. `could-you` is a phrase, `glass(|es)` is
+ * two entries, and `vitamin*` takes any short ending. The longest match wins,
+ * and an entry in two lists counts as both.
+ */
+type Entries = string;
+
+export interface WordLists {
+  /** Denials, plans, and harmless words that mean something else together. */
+  refusal: Entries;
+  /** Asks for information: "how", "did I", "show". */
+  question: Entries;
+  /** Makes a question only at the start of a sentence: "habe ich". */
+  opener: Entries;
+  /** May stand before the start of a sentence: "hey", "well". */
+  greeting: Entries;
+  /** Keeps a sentence a command despite its question mark: "could you". */
+  request: Entries;
+  water: Entries;
+  /** Fits water but not supplements: "cold", "some", "another". */
+  waterDetail: Entries;
+  /** Names all of them, never one product. */
+  supplements: Entries;
+  workout: Entries;
+  summary: Entries;
+  /** Asks for the summary in a question: "doing", "left", "goal". */
+  progress: Entries;
+  today: Entries;
+  /** Logs water, but would create a supplement rather than mark it. */
+  add: Entries;
+  record: Entries;
+  /** What the speaker did with water or supplements: "drank", "had". */
+  drank: Entries;
+  /** What the speaker did with supplements only. */
+  took: Entries;
+  /** Drank, of a bottle; ran out, of water or supplements. */
+  finished: Entries;
+  start: Entries;
+  /** Prepositions whose noun needn't be known: "after", "with". */
+  setting: Entries;
+  /** What stands before a noun: "the", "my", "of". */
+  link: Entries;
+  /** Everyday words that change no command. */
+  filler: Entries;
+  /** "A", which is also the number one. */
+  article: Entries;
+  and: Entries;
+  /** The spoken decimal separator. */
+  point: Entries;
+}
+
+export interface PhraseTable {
+  examples: Record<Intent['kind'], string>;
+  writtenWithoutSpaces?: true;
+  words: WordLists;
+  numbers: Record<number, Entries>;
+  /** By size in milliliters. */
+  units: Record<number, Entries>;
+  /** By size in milliliters. */
+  containers: Record<number, Entries>;
+}

@@ -1,0 +1,131 @@
+import type { PhraseTable } from '../phrase-table';
+
+export const es: PhraseTable = {
+  examples: {
+    logWater: 'Añade un vaso de agua',
+    markSupplementsTaken: 'Ya tomé mis suplementos',
+    startWorkout: 'Empieza el entrenamiento',
+    daySummary: '¿Cómo va mi día?',
+  },
+  words: {
+    refusal: `
+      no nunca ni sin mañana ayer anoche luego excepto excepción salvo menos
+      tengo-que voy-a a-la-una un(os|as)-(vasos|botellas) qué-día tomó bebió
+      se-(ha|han) té`,
+    question: `
+      cuánt(o|a|os|as) cuál(|es) cuándo dónde cómo
+      como-(va|van|voy|vamos|llevo|estoy|está|ando|fue|ha|me|he|lo) qué
+      que-tal dime dame muestra(|me) muéstrame mostrar(|me) enséñame
+      decir(|me) dices cuéntame ver saber léeme si`,
+    opener: 'que es están está',
+    greeting: 'oye hola bueno vale pues venga eh sí gracias buenos-días',
+    request: `
+      por-favor porfa puedes podrías puede podría podés podemos
+      me-(anotas|apuntas|registras|marcas|añades|agregas|pones|sumas)`,
+    water: 'agua agüita hidratación',
+    waterDetail: `
+      otr(o|a|os|as) más poco poquito algo unos unas aproximadamente alrededor
+      cerca más-o-menos gran grande(|s) pequeñ(o|a|os|as) enter(o|a) llen(o|a)
+      fría fresca tibia caliente natural mineral (con|sin)-gas grifo filtrada
+      consumo ingesta cada-un(o|a)`,
+    supplements: `
+      suplemento(|s) suplementación complementos vitaminas pastillas cápsulas
+      píldoras comprimidos`,
+    workout: `
+      entrenamiento entreno entrenar entrenemos ejercicio(|s) ejercitarme
+      rutina sesión workout a-entrenar`,
+    summary: `
+      resumen resume resúmeme resumir(|me) progreso(|s) balance informe
+      reporte estado estadísticas avance(|s) repaso
+      como-(voy|vamos|estoy|ando)`,
+    progress: `
+      va van voy vamos llevo ido yendo falta(|n) queda(|n) meta objetivo
+      suficiente haciendo`,
+    today: 'hoy día diari(o|a|os|as)',
+    add: `
+      añad(e|ir|a|irme) añáde(me|le) agreg(a|ar|ue|á) agréga(me|le)
+      sum(a|ar|e|á) súma(me|le) pon(|er|me|ga|le) mete
+      me-(añades|agregas|pones|sumas)`,
+    record: `
+      (registr|anot|apunt|guard)(a|ar|e|á|arme)
+      (regístra|anóta|apúnta|márca)(me|lo|la|los|las) marc(a|ar|á) marque
+      cuenta tacha confirma me-(anotas|apuntas|registras|marcas)`,
+    drank: `
+      bebí tomé bebid(o|os) tomad(o|a|os|as)
+      (acabo|acabé|terminé)-de-(beber|tomar)(|me) estoy-(bebiendo|tomando)
+      consumí`,
+    took: 'list(os|as) hech(o|os|as) completad(o|os|as)',
+    finished: 'terminé terminado acabé acabo-de-terminar(|me)',
+    start: `
+      empiez(a|o) empez(ar|amos|á) empecemos empiece comienz(a|o)
+      comenz(ar|amos) comencemos comience inici(a|ar|e|o|emos|amos)
+      arranc(a|ar|amos) arranquemos abre abrir activa(|r) lanza
+      pon(|er)-en-marcha vamos-a hora a-entrenar entrenemos hagamos
+      list(o|a)-para pon-el-(temporizador|cronómetro)`,
+    setting: 'después antes durante tras con',
+    link: 'el la los las mi mis de del este esta',
+    filler: `
+      yo me he lo ya ahora ahorita mismo recién justo también todo(|s)
+      toda(|s) a al en para por como quiero quisiera gustaría necesito estoy
+      (esta|la)-mañana tarde noche mediodía desayuno almuerzo comida cena
+      comer hace-un-(rato|momento) registro total contador app temporizador
+      cronómetro siguiente próxim(o|a) hacer listo alimenticios dosis
+      pendientes tocaban rápido matutin(o|os|as) hasta`,
+    article: 'un una',
+    and: 'y',
+    point: 'coma punto',
+  },
+  numbers: {
+    0: 'cero',
+    0.25: 'cuarto(|s)',
+    0.5: 'medio media mitad',
+    1: 'uno',
+    2: 'dos par-de',
+    3: 'tres',
+    4: 'cuatro',
+    5: 'cinco',
+    6: 'seis',
+    7: 'siete',
+    8: 'ocho',
+    9: 'nueve',
+    10: 'diez',
+    11: 'once',
+    12: 'doce',
+    13: 'trece',
+    14: 'catorce',
+    15: 'quince',
+    16: 'dieciséis',
+    17: 'diecisiete',
+    18: 'dieciocho',
+    19: 'diecinueve',
+    20: 'veinte veinti',
+    30: 'treinta',
+    40: 'cuarenta',
+    50: 'cincuenta',
+    60: 'sesenta',
+    70: 'setenta',
+    80: 'ochenta',
+    90: 'noventa',
+    100: 'cien ciento',
+    200: 'doscient(os|as)',
+    300: 'trescient(os|as)',
+    400: 'cuatrocient(os|as)',
+    500: 'quinient(os|as)',
+    600: 'seiscient(os|as)',
+    700: 'setecient(os|as)',
+    800: 'ochocient(os|as)',
+    900: 'novecient(os|as)',
+    1000: 'mil',
+  },
+  units: {
+    1: 'mililitro(|s)',
+    10: 'centilitro(|s)',
+    29.57: 'onza(|s)(|-líquidas)',
+    100: 'decilitro(|s)',
+    1000: 'litro(|s)',
+  },
+  containers: {
+    250: 'vas(o|os|ito|itos) taza(|s)',
+    500: 'botell(a|as|ita|itas|ín|ines)',
+  },
+};

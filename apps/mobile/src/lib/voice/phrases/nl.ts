@@ -1,0 +1,109 @@
+import type { PhraseTable } from '../phrase-table';
+
+export const nl: PhraseTable = {
+  examples: {
+    logWater: 'Voeg een glas water toe',
+    markSupplementsTaken: 'Ik heb mijn supplementen ingenomen',
+    startWorkout: 'Start mijn training',
+    daySummary: 'Hoe gaat mijn dag?',
+  },
+  words: {
+    refusal: `
+      niet geen nooit zonder morgen gisteren straks later moet zal behalve
+      paar met-me water-op-het`,
+    question: `
+      hoe hoeveel wat waar wanneer welke of toon laat-zien zien vertel geef
+      geven weten heb-je`,
+    opener: 'heb-ik is zijn ben-ik had-ik',
+    greeting: `
+      hoi hé hallo oké nou ja zo eh bedankt dank-je dankjewel goedemorgen`,
+    request: `
+      alsjeblieft alstublieft aub graag (kun|kan|wil|zou)-(je|jij)
+      (kunt|wilt)-u (kunnen|zullen)-we`,
+    water: `
+      water (kraan|mineraal|bron|drink|bruis)water waterinname water-op
+      wat-water`,
+    waterDetail: `
+      extra ander meer ongeveer zo'n circa groot grote klein(|e) vol(|le) heel
+      hele koud warm lauw plat`,
+    supplements: `
+      (|voedings)supplement(|en) vitamine(s|n) (|vitamine)pillen pilletjes
+      tabletten capsules`,
+    workout: `
+      training workout work-out trainen sporten oefening(|en)
+      (|trainings|sport)sessie (trainings|workout)timer`,
+    summary: `
+      (|dag)(overzicht|samenvatting|rapport|verslag) voortgang status
+      (|tussen)stand samen samenvatten statistieken ervoor hoe-doe-ik`,
+    progress: 'gaat ging sta staat doel waterdoel genoeg ver tot-nu-toe',
+    today: 'vandaag dag dagelijkse',
+    add: 'voeg toevoegen erbij plus zet zetten',
+    record: `
+      log loggen noteer noteren registreer registreren markeer markeren vink
+      afvinken afgevinkt schrijf opschrijven bijschrijven tel voer invoeren
+      vastleggen`,
+    drank: 'gedronken dronk opgedronken gehad genomen water-op drink-nu',
+    took: 'ingenomen geslikt gedaan nam slikte',
+    finished: 'leeggedronken',
+    start: `
+      start starten opstarten begin beginnen open laten-we tijd
+      klaar-(om|voor) we-gaan`,
+    setting: 'na tijdens met',
+    link: "de het mijn m'n mn van deze",
+    filler: `
+      ik we me mij heb hebben ben net zojuist zonet al nu nog ook even maar
+      eens weer alle alles allemaal als dat er toe aan af op in bij voor om te
+      wil kunnen willen gaan vanmorgen vanochtend vanmiddag vanavond ontbijt
+      lunch avondeten eten volgende timer logboek dagboek totaal app doe doen
+      laat`,
+    article: 'een n',
+    and: 'en ën',
+    point: 'komma',
+  },
+  numbers: {
+    0: 'nul',
+    0.25: 'kwart',
+    0.5: 'half halve helft',
+    1: 'één',
+    1.5: 'anderhal(f|ve)',
+    2: 'twee',
+    3: 'drie',
+    4: 'vier',
+    5: 'vijf',
+    6: 'zes',
+    7: 'zeven',
+    8: 'acht',
+    9: 'negen',
+    10: 'tien',
+    11: 'elf',
+    12: 'twaalf',
+    13: 'dertien',
+    14: 'veertien',
+    15: 'vijftien',
+    16: 'zestien',
+    17: 'zeventien',
+    18: 'achttien',
+    19: 'negentien',
+    20: 'twintig',
+    30: 'dertig',
+    40: 'veertig',
+    50: 'vijftig',
+    60: 'zestig',
+    70: 'zeventig',
+    80: 'tachtig',
+    90: 'negentig',
+    100: 'honderd',
+    1000: 'duizend',
+  },
+  units: {
+    1: 'milliliter(|s)',
+    10: 'centiliter(|s)',
+    29.57: 'ounce(|s)',
+    100: 'deciliter(|s)',
+    1000: 'liter(|s)',
+  },
+  containers: {
+    250: 'glas glazen glaasje(|s) beker(|s|tje) kop(|pen|je|jes) mok',
+    500: 'fles(|sen|je|jes) bidon(|s)',
+  },
+};

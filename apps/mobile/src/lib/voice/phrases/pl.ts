@@ -1,0 +1,119 @@
+import type { PhraseTable } from '../phrase-table';
+
+export const pl: PhraseTable = {
+  examples: {
+    logWater: 'Dodaj szklankę wody',
+    markSupplementsTaken: 'Oznacz suplementy jako wzięte',
+    startWorkout: 'Rozpocznij trening',
+    daySummary: 'Jak mi dziś idzie?',
+  },
+  words: {
+    refusal: `
+      nie nigdy bez jutro wczoraj później oprócz wyjątkiem poza muszę będę
+      sobą`,
+    question: `
+      czy ile jak jak(i|a|ie) co kiedy gdzie pokaż pokazać powiedz podaj
+      sprawdź wyświetl`,
+    opener: '',
+    greeting: 'hej cześć no dobra okej więc tak dzięki dziękuję dzień-dobry',
+    request: 'proszę poproszę (|czy-)(możesz|mógłbyś|mogłabyś|możemy)',
+    water: 'wod(a|y|ę|zie) wodą nawodnieni(e|a)',
+    waterDetail: `
+      trochę kolejn* około jakieś mniej-więcej duż(a|ą|e|y|ej|ych)
+      mał(a|ą|e|y|ej) cał(a|ą|y) pełn(a|ą|e) zimn* ciepł* mineraln*
+      (|nie)gazowan* czyst* z-kranu`,
+    supplements: `
+      suplement(|y|ów|ami|ację|acja) suple witamin(y|ki) witamin tabletki
+      tabletek kapsułki pigułki`,
+    workout: `
+      trening(|u|iem|i) treningow* ćwiczeni(a|e) ćwiczeń (|po)ćwiczyć
+      (|po)trenować (|po)ćwiczmy ćwiczymy trenujemy (|po)trenujmy sesj(a|ę)
+      workout kolejny-trening`,
+    summary: `
+      podsum(uj|owanie|ować|owania) postęp(|y|ów) raport bilans status
+      statystyki przegląd`,
+    progress: `
+      idzie poszło radzę zostało brakuje cel(|u) wygląda mija stoję
+      wystarczająco wynik(|i)`,
+    today: 'dziś dzisiaj dzisiejsz* dzień dnia dzienn* codzienne',
+    add: 'doda(j|ć|jcie) dolicz(|yć) dorzuć plus',
+    record: `
+      (za|w|do)pis(z|ać) (za|od)not(uj|ować) zarejestr(uj|ować)
+      (o|za|od)znacz(|yć) odhacz(|yć) zaloguj wprowadź potwierd(ź|zam)`,
+    drank: '(|wy|na|do)pił(em|am) wypi(te|ta|tą|tej|ty|cie|to)',
+    took: `
+      (wzią|przyją|łykną|połkną)łem (wzię|przyję|łyknę|połknę)(łam|te|cie)
+      zaży(łem|łam|te|cie) brał(em|am) zaliczone zrobione`,
+    finished: 'skończył(em|am) opróżnił(em|am)',
+    start: `
+      (rozpocz|zacz)(nij|nijmy|ąć|ynam|ynamy|ynajmy|ynaj) start(|uj|ujemy)
+      wystartuj włącz(|yć) uruchom(|ić) odpal(|aj|ić) otwórz czas pora
+      gotow(y|a) (|po)ćwiczmy ćwiczymy trenujemy (|po)trenujmy zróbmy`,
+    setting: 'po przed podczas przy o z ze',
+    link: 'mój moj(a|e|ą|ego|ej) moich swoj(e|ą) swój',
+    filler: `
+      ja mi mnie się sobie już właśnie teraz jeszcze też również
+      wszystk(ie|o|ich) jako że to do na w za dla chcę chciał(|a)bym jestem są
+      zostały rano rana porann* wieczor* południu śniadani(a|e|u) obiad(|u)
+      obiedzie kolacji chwilą dziennik* aplikacji stoper minutnik timer
+      licznik następn* diety dawk(ę|i)`,
+    article: '',
+    and: 'i oraz',
+    point: 'przecinek',
+  },
+  numbers: {
+    0: 'zero',
+    0.25: 'ćwierć czwarte',
+    0.5: 'pół połow(a|ę)',
+    1: 'jed(en|na|ną|no|nej)',
+    1.5: 'półtor(a|ej)',
+    2: 'dw(a|ie|óch)',
+    3: 'trzy trzech',
+    4: 'cztery',
+    5: 'pięć',
+    6: 'sześć',
+    7: 'siedem',
+    8: 'osiem',
+    9: 'dziewięć',
+    10: 'dziesięć',
+    11: 'jedenaście',
+    12: 'dwanaście',
+    13: 'trzynaście',
+    14: 'czternaście',
+    15: 'piętnaście',
+    16: 'szesnaście',
+    17: 'siedemnaście',
+    18: 'osiemnaście',
+    19: 'dziewiętnaście',
+    20: 'dwadzieścia',
+    30: 'trzydzieści',
+    40: 'czterdzieści',
+    50: 'pięćdziesiąt',
+    60: 'sześćdziesiąt',
+    70: 'siedemdziesiąt',
+    80: 'osiemdziesiąt',
+    90: 'dziewięćdziesiąt',
+    100: 'sto',
+    200: 'dwieście',
+    300: 'trzysta',
+    400: 'czterysta',
+    500: 'pięćset',
+    600: 'sześćset',
+    700: 'siedemset',
+    800: 'osiemset',
+    900: 'dziewięćset',
+    1000: 'tysiąc(|e) tysięcy',
+  },
+  units: {
+    1: 'mililitr*',
+    10: 'centylitr*',
+    29.57: 'uncj(a|e|ę|i)',
+    100: 'decylitr*',
+    1000: 'litr(|a|y|ów|ową|owa|owe)',
+  },
+  containers: {
+    250: `
+      szklan(ka|kę|ki|ek|eczkę)(|-po) kub(ek|ki|ka|ków)(|-po) filiżank(a|ę|i)`,
+    500: 'butel(ka|kę|ki|ek|eczkę)(|-po) bidon(|y|u)',
+  },
+};

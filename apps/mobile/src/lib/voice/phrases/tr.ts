@@ -1,0 +1,102 @@
+import type { PhraseTable } from '../phrase-table';
+
+export const tr: PhraseTable = {
+  examples: {
+    logWater: 'Bir bardak su ekle',
+    markSupplementsTaken: 'Takviyelerimi aldım',
+    startWorkout: 'Antrenmanı başlat',
+    daySummary: 'Günüm nasıl gidiyor?',
+  },
+  words: {
+    refusal: `
+      değil yok hayır yarın dün hariç dışında lazım gerek satın daha-sonra
+      saat`,
+    question: `
+      mi mu mü miyim muyum müyüm miydim ne neler nedir kaç nasıl nasılım
+      nerede(|yim) hangi göster* söyle* ver verir anlat oku`,
+    opener: '',
+    greeting: 'selam merhaba tamam evet şey peki teşekkürler günaydın',
+    request: `
+      lütfen
+      (ekler|ekleyebilir|kaydeder|kaydedebilir|yazar|yazabilir|girer|girebilir|işaretler|işaretleyebilir|başlatır|başlatabilir)-misin(|iz)
+      başlayabilir-miyiz rica-etsem`,
+    water: 'su suyu(|m|mu|ma) suya',
+    waterDetail: `
+      biraz daha yaklaşık kadar büyük küçük koca dolu dolusu tam soğuk ılık
+      sıcak sade tane tüketim* tüketimime`,
+    supplements: `
+      takviye(|mi|yi|ler|leri|lerim|lerimi|lerimin|lerin)
+      (vitamin|tablet|kapsül|suplement|supplement)(ler|leri|lerim|lerimi|lerimin)
+      hap(lar|ları|larım|larımı) ilaçlarımı`,
+    workout: `
+      (antrenman|antreman|idman)(|ı|a|ım|ımı|ıma|ını)
+      egzersiz(|i|e|imi|ime|ini|leri|lere) spor(|u|a|umu)`,
+    summary: 'özet* rapor* durum* durumdayım ilerleme* istatistik* gidiyorum',
+    progress: 'gidiyor geçiyor geçti kaldı hedef* yeterince yeterli yaptım',
+    today: `
+      bugün bugünkü bugünün bugünü bugünlük bugüne gün günüm günümü günümün
+      günün günlük`,
+    add: `
+      ekle(|yin|yiver|sene|yelim|mek) (ekler|ekleyebilir)-misin(|iz) artı`,
+    record: `
+      kaydet(|mek|sene) kayded(in|elim) yaz(|ın|sana) gir(|in)
+      işaretle(|yin|mek|sene) işle not-(et|al) kayıt-et
+      (kaydeder|kaydedebilir|yazar|yazabilir|girer|girebilir|işaretler|işaretleyebilir)-misin(|iz)`,
+    drank: 'içtim içildi içtiğim(|i) tükettim içmiştim',
+    took: `
+      aldım alındı aldığımı alınmış yuttum kullandım tamamlandı tamamdır`,
+    finished: 'bitirdim',
+    start: `
+      başla(|t|tın|talım|tsana|tmak|yalım|mak|sın|yın) başlıyor(um|uz)
+      (başlatır|başlatabilir)-misin(|iz) başlayabilir-miyiz aç çalıştır
+      yapalım zamanı vakti hazırım geçelim`,
+    setting: '',
+    link: 'benim bu',
+    filler: `
+      ben bana az-önce biraz-önce demin şimdi şu-an hemen yeni zaten artık de
+      da tüm bütün hepsini tümünü olarak diye için hadi haydi istiyorum
+      sabah(|ki) öğle(|n) akşam(|ki) kahvaltıda yemekte yemeğinde yemekle
+      (yemekten|kahvaltıdan|spordan|antrenmandan|yürüyüşten|öğleden)-(sonra|önce)
+      günlüğ(e|üme) kaydıma listeme sayacı(|nı) zamanlayıcı(|yı|sını)
+      kronometre(|yi|sini) sıradaki sonraki bir-sonraki gıda besin seansı(|nı)
+      programı(|nı) yapmaya`,
+    article: 'bir bi',
+    and: 've buçuk',
+    point: 'virgül nokta',
+  },
+  numbers: {
+    0: 'sıfır',
+    0.25: 'çeyrek',
+    0.5: 'yarım buçuk',
+    2: 'iki',
+    3: 'üç',
+    4: 'dört',
+    5: 'beş',
+    6: 'altı',
+    7: 'yedi',
+    8: 'sekiz',
+    9: 'dokuz',
+    10: 'on',
+    20: 'yirmi',
+    30: 'otuz',
+    40: 'kırk',
+    50: 'elli',
+    60: 'altmış',
+    70: 'yetmiş',
+    80: 'seksen',
+    90: 'doksan',
+    100: 'yüz',
+    1000: 'bin',
+  },
+  units: {
+    1: 'mililitre(|lik) ml-lik',
+    10: 'santilitre(|lik)',
+    29.57: 'ons',
+    100: 'desilitre',
+    1000: 'litre(|lik)',
+  },
+  containers: {
+    250: 'bardak(|lık) bardağı kupa fincan',
+    500: 'şişe(|si|lik) matara',
+  },
+};

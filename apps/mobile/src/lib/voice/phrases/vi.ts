@@ -1,0 +1,93 @@
+import type { PhraseTable } from '../phrase-table';
+
+export const vi: PhraseTable = {
+  examples: {
+    logWater: 'Thêm một ly nước',
+    markSupplementsTaken: 'Tôi đã uống thực phẩm bổ sung',
+    startWorkout: 'Bắt đầu tập luyện',
+    daySummary: 'Hôm nay của tôi thế nào?',
+  },
+  words: {
+    refusal: `
+      đừng chẳng sẽ sắp định mai hôm-qua tối-qua nhắc cần phải nên trừ quên
+      mua xóa hủy dừng (chưa|không|muốn|hãy|đi|nhớ)-uống không-(ghi|thêm|tập)
+      vitamin-(a|e) (anh|em|chị|cô|bạn)-ấy lát-nữa (đã|vừa)-hết nước-(đi|ngọt)
+      bạn-(đã|vừa|uống) cho-(tôi|mình|em)-(một|xin)`,
+    question: `
+      chưa không bao-nhiêu mấy thế-nào ra-sao sao gì đâu nào à hả nhỉ xem biết
+      hiển-thị`,
+    opener: '',
+    greeting: 'này ơi ừ vâng chào xin-chào cảm-ơn',
+    request: 'hãy vui-lòng làm-ơn xin giúp giùm dùm hộ có-thể được-không',
+    water: 'nước nước-nữa nước-uống nước-(lọc|khoáng|suối)(|-nữa)',
+    waterDetail: `
+      khoảng tầm chừng chút ít lớn to nhỏ đầy lạnh ấm mát trắng lượng mỗi loại`,
+    supplements: `
+      (|thực-phẩm-|thuốc-|viên-|chất-|viên-uống-)bổ-sung thực-phẩm-chức-năng
+      thuốc-bổ vitamin thuốc tpcn`,
+    workout: `
+      tập (bài|buổi|luyện)-tập tập-luyện thể-dục workout
+      tập-(|luyện-|thể-dục-)(thôi|nào) vào-(|bài-|buổi-)tập`,
+    summary: `
+      tóm-tắt tổng-(kết|quan|hợp) báo-cáo tiến-(độ|trình|triển) tình-hình
+      thống-kê kết-quả`,
+    progress: 'mục-tiêu còn thiếu đủ làm',
+    today: 'hôm-nay ngày nay',
+    add: 'thêm cộng',
+    record: `
+      ghi ghi-(nhận|chú|chép) lưu nhập đánh-dấu tích cập-nhật xác-nhận log`,
+    drank: 'uống uống-đủ',
+    took: '(đã|vừa|mới)-dùng dùng-(xong|rồi) hoàn-thành',
+    finished: '',
+    start: `
+      bắt-đầu khởi-động mở bật chạy (đến|tới)-giờ sẵn-sàng
+      tập-(|luyện-|thể-dục-)(thôi|nào) vào-(|bài-|buổi-)tập`,
+    setting: 'lúc',
+    link: 'của các những',
+    filler: `
+      tôi mình em anh chị tớ tui bạn đã vừa mới rồi xong hết được lại là rằng
+      cho vào với nhé nha ạ đi thôi luôn ngay bây-giờ nãy hồi tất-cả toàn-bộ
+      đầy-đủ muốn buổi sáng trưa chiều tối bữa
+      sau-(bữa|khi-ăn|khi-tập|buổi-tập) trong nhật-ký (hẹn|bấm|đếm|tính)-giờ
+      đồng-hồ bộ tiếp-theo cùng`,
+    article: '',
+    and: 'và rưỡi lẻ linh',
+    point: 'phẩy chấm không-(phẩy|chấm)',
+  },
+  numbers: {
+    0.25: 'phần-tư',
+    0.5: 'nửa rưỡi',
+    1: 'một mốt',
+    2: 'hai',
+    3: 'ba',
+    4: 'bốn tư',
+    5: 'năm lăm',
+    6: 'sáu',
+    7: 'bảy',
+    8: 'tám',
+    9: 'chín',
+    10: 'mười mươi',
+    100: 'trăm',
+    150: '(|một-)trăm-rưỡi',
+    250: 'hai-trăm-rưỡi',
+    350: 'ba-trăm-rưỡi',
+    450: 'bốn-trăm-rưỡi',
+    550: 'năm-trăm-rưỡi',
+    650: 'sáu-trăm-rưỡi',
+    750: 'bảy-trăm-rưỡi',
+    850: 'tám-trăm-rưỡi',
+    950: 'chín-trăm-rưỡi',
+    1000: 'nghìn ngàn',
+  },
+  units: {
+    1: 'mililít mi-li-lít mili-lít mi-li mili ml-nữa',
+    10: 'xentilít centilít',
+    29.57: 'ounce ao-xơ',
+    100: 'đềxilít',
+    1000: 'lít',
+  },
+  containers: {
+    250: '(ly|li|cốc)(|-nữa) tách',
+    500: '(chai|bình)(|-nữa)',
+  },
+};

@@ -1,0 +1,121 @@
+import { readNumber } from './read-number';
+import { numberRoles, type Word } from './word';
+
+const defaultMl = 250;
+
+/** A run of number words, and the unit or container that follows it, if any. */
+interface Measure {
+  run: Word[];
+  of: Word | null;
+}
+
+/** One drink, such as "half of a 750 ml bottle". Its parts multiply. */
+interface Portion {
+  share: number;
+  units: { count: number; ml: number }[];
+  containers: { count: number; ml: number }[];
+}
+
+/** The milliliters that a sentence names, or null if any number in it is unexplained. */
+export function readAmount(words: Word[]): number | null {
+  const measures = findMeasures(words);
+  if (measures.length === 0) return defaultMl;
+  let total = 0;
+  for (const group of splitAtAnd(measures)) {
+    const portion = readPortion(group);
+    const ml = portion && millilitersOf(portion);
+    if (ml === null) return null;
+    total += ml;
+  }
+  return Math.round(total);
+}
+
+function findMeasures(words: Word[]): Measure[] {
+  const measures: Measure[] = [];
+  let run: Word[] = [];
+  for (const word of [...words, null]) {
+    if (word && numberRoles.includes(word.role)) {
+      run.push(word);
+      continue;
+    }
+    const previous = measures.at(-1);
+    if (word?.role === 'unit' || word?.role === 'container') {
+      measures.push({ run, of: word });
+    } else if (previous && isAndFraction(run)) {
+      // "A liter and a half" is read as "one and a half liters".
+      if (previous.run.length === 0)
+        previous.run.push({ role: 'number', value: 1 });
+      previous.run.push(...run);
+    } else if (run.some(({ role }) => role !== 'article' && role !== 'and')) {
+      measures.push({ run, of: null });
+    }
+    run = [];
+  }
+  return measures;
+}
+
+function isAndFraction(run: Word[]): boolean {
+  return run[0]?.role === 'and' && run.at(-1)?.role === 'fraction';
+}
+
+/** "A glass and a bottle" is two portions. */
+function splitAtAnd(measures: Measure[]): Measure[][] {
+  const groups: Measure[][] = [];
+  for (const { run, of } of measures) {
+    const startsWithAnd = run[0]?.role === 'and';
+    if (startsWithAnd || groups.length === 0) groups.push([]);
+    groups.at(-1)?.push({ run: startsWithAnd ? run.slice(1) : run, of });
+  }
+  return groups;
+}
+
+function readPortion(measures: Measure[]): Portion | null {
+  const portion: Portion = { share: 1, units: [], containers: [] };
+  for (const { run, of } of moveCountToContainer(measures)) {
+    const count = run.length === 0 ? 1 : readNumber(run);
+    if (count === null) return null;
+    if (of?.role === 'unit') portion.units.push({ count, ml: of.value });
+    else if (of) portion.containers.push({ count, ml: of.value });
+    else if (count < 1 && run.some(({ role }) => role === 'fraction'))
+      portion.share *= count;
+    else return null;
+  }
+  return portion;
+}
+
+/** In "two 500 ml bottles", the first number counts the bottles. */
+function moveCountToContainer(measures: Measure[]): Measure[] {
+  const [size, container, ...others] = measures;
+  if (size?.of?.role !== 'unit' || container?.of?.role !== 'container')
+    return measures;
+  const hasTwoNumbers =
+    size.run[1]?.role === 'digits' || readNumber(size.run) === null;
+  if (!hasTwoNumbers || container.run.length > 0) return measures;
+  return [
+    { run: size.run.slice(1), of: size.of },
+    { run: size.run.slice(0, 1), of: container.of },
+    ...others,
+  ];
+}
+
+function millilitersOf({ share, units, containers }: Portion): number | null {
+  // Japanese names a container and then counts it with another word: コップ2杯.
+  const counted = containers.filter(({ count }) => count !== 1);
+  const size = units.length > 0 ? statedSize(units) : usualSize(containers);
+  if (size === null || counted.length > 1) return null;
+  return share * (counted[0]?.count ?? 1) * size;
+}
+
+/** "1 liter 200 ml" adds up, but "200 ml, 300 ml" may be a correction. */
+function statedSize(units: Portion['units']): number | null {
+  const descends = units.every(
+    ({ ml }, index) => ml < (units[index - 1]?.ml ?? Infinity),
+  );
+  return descends
+    ? units.reduce((sum, { count, ml }) => sum + count * ml, 0)
+    : null;
+}
+
+function usualSize([first, ...others]: Portion['containers']): number | null {
+  return first && others.every(({ ml }) => ml === first.ml) ? first.ml : null;
+}

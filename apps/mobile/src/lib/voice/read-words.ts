@@ -1,0 +1,104 @@
+import { lexiconOf, lookUp, type Lexicon } from './lexicon';
+import type { PhraseTable } from './phrase-table';
+import { standardize } from './spelling';
+import { amountRoles, unknownWord, type Role, type Word } from './word';
+
+const mostWordsInPhrase = 5;
+const mostLettersInPart = 16;
+const unknownLetterCost = 10;
+const compoundRoles: Role[] = [...amountRoles, 'water'];
+
+// A fraction, a number or clock time, a minus sign, or a run of letters.
+const tokenPattern =
+  /(?:\d+ )?\d\/\d+|\d+(?:[.,:]\d+)*|(?<!\S)(?:[.,]\d+|[-−](?=\d))|[\p{L}\p{M}]+/gu;
+
+/** Gives each word or phrase of a sentence its role, in the order spoken. */
+export function readWords(text: string, table: PhraseTable): Word[] {
+  const lexicon = lexiconOf(table);
+  const tokens = tokenize(text);
+  const words: Word[] = [];
+  let position = 0;
+  while (position < tokens.length) {
+    const phrase = longestPhrase(
+      tokens.slice(position, position + mostWordsInPhrase),
+      lexicon,
+    );
+    words.push(
+      ...(phrase?.words ?? readUnlisted(tokens[position] ?? '', table)),
+    );
+    position += phrase?.length ?? 1;
+  }
+  return words;
+}
+
+function tokenize(text: string): string[] {
+  const spelled = standardize(text.replace(/\s*([¼½¾])/g, ' $1'))
+    .replace(/⁄/g, '/')
+    // Only its place after digits tells the liter's "l" from that of "l'eau".
+    .replace(/(\d) ?l(?![\p{L}'’])/gu, '$1 ltr');
+  return spelled.match(tokenPattern) ?? [];
+}
+
+function longestPhrase(
+  tokens: string[],
+  lexicon: Lexicon,
+): { words: Word[]; length: number } | null {
+  for (let length = tokens.length; length > 0; length--) {
+    const words = lookUp(tokens.slice(0, length).join(' '), lexicon);
+    if (words) return { words, length };
+  }
+  return null;
+}
+
+function readUnlisted(token: string, table: PhraseTable): Word[] {
+  if (/\d/.test(token)) return [readDigits(token)];
+  const parts = splitIntoParts(token, lexiconOf(table));
+  const isCompound = parts.every((part) => compoundRoles.includes(part.role));
+  return table.writtenWithoutSpaces || isCompound ? parts : [unknownWord];
+}
+
+function readDigits(token: string): Word {
+  const fraction = /^(?:(\d+) )?([1-3])\/([2-4])$/.exec(token);
+  if (fraction) {
+    const [, whole, numerator, denominator] = fraction;
+    const value = Number(whole ?? 0) + Number(numerator) / Number(denominator);
+    return { role: value < 1 ? 'fraction' : 'digits', value };
+  }
+  const hasThousands = /^[1-9]\d{0,2}([.,]\d{3})+$/.test(token);
+  const value = Number(token.replace(/[.,]/g, hasThousands ? '' : '.'));
+  return Number.isNaN(value) ? unknownWord : { role: 'digits', value };
+}
+
+interface Split {
+  words: Word[];
+  cost: number;
+}
+
+/** Splits joined words so that the fewest letters stay unknown, in the fewest parts. */
+function splitIntoParts(text: string, lexicon: Lexicon): Word[] {
+  let best: Split = { words: [], cost: 0 };
+  const bestUpTo = [best];
+  for (let end = 1; end <= text.length; end++) {
+    best = withUnknownLetter(best);
+    for (
+      let start = Math.max(0, end - mostLettersInPart);
+      start < end;
+      start++
+    ) {
+      const part = lexicon.get(text.slice(start, end));
+      const before = bestUpTo[start];
+      if (part && before && before.cost + 1 < best.cost) {
+        best = { words: before.words.concat(part), cost: before.cost + 1 };
+      }
+    }
+    bestUpTo.push(best);
+  }
+  return best.words;
+}
+
+function withUnknownLetter({ words, cost }: Split): Split {
+  return {
+    words: words.at(-1) === unknownWord ? words : words.concat(unknownWord),
+    cost: cost + unknownLetterCost,
+  };
+}
