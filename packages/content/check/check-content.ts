@@ -1,9 +1,10 @@
 import type { Language } from '../src/languages';
-import { checkCollection } from './collection-rules';
+import { checkCollection, unusedIngredients } from './collection-rules';
 import { faultsIn, type Fault } from './fault';
 import { checkLanguage } from './locale-files';
+import { checkPictures } from './picture-rules';
 import { readCatalog } from './read-catalog';
-import { readRecipes } from './read-recipes';
+import { listRecipeIds, readRecipes } from './read-recipes';
 
 /** English stands for everything that is not a translation, too. */
 export function checkContent(
@@ -23,6 +24,8 @@ export function checkContent(
     ...catalogFaults,
     ...recipeFaults,
     ...faultsIn('recipes', checkCollection(dishes)),
+    ...faultsIn('ingredients.json', unusedIngredients(catalog, dishes)),
+    ...checkPictures(dataDir, listRecipeIds(dataDir)),
     ...languageFaults,
   ];
 }

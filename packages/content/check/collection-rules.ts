@@ -1,5 +1,7 @@
+import type { Catalog } from '../src/catalog';
 import { firstPhaseOf, type Dish } from '../src/dish';
 import { phases, type Phase } from '../src/vocabulary';
+import { without } from './lists';
 import { isMain } from './nutrition-rules';
 
 const recipesStartingIn: Record<Phase, number> = { 1: 34, 2: 22, 3: 18, 4: 12 };
@@ -30,6 +32,14 @@ export function checkCollection(dishes: Dish[]): string[] {
     ...atLeast(25, 'vegetarian recipes', dishes.filter(isVegetarian)),
     ...atLeast(10, 'phase 1 vegetarian recipes', phaseOne.filter(isVegetarian)),
   ];
+}
+
+export function unusedIngredients(catalog: Catalog, dishes: Dish[]): string[] {
+  const keys = catalog.ingredients.map((each) => each.canonicalKey);
+  const usedKeys = dishes.flatMap((dish) =>
+    dish.ingredients.map((row) => row.canonicalKey),
+  );
+  return without(keys, usedKeys).map((key) => `no recipe uses "${key}"`);
 }
 
 function atLeast(least: number, kind: string, found: Dish[]): string[] {

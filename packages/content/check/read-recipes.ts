@@ -1,5 +1,5 @@
 import { existsSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import type { Catalog } from '../src/catalog';
 import { buildDish, type Dish } from '../src/dish';
 import { faultsIn, type Fault } from './fault';
@@ -27,6 +27,12 @@ export function readRecipes(
       ...faultsIn(indexFile, checkIndex(dataDir, names)),
     ],
   };
+}
+
+export function listRecipeIds(dataDir: string): string[] {
+  return listJsonFiles(dataDir, 'recipes').map((name) =>
+    basename(name, '.json'),
+  );
 }
 
 function readRecipe(
