@@ -142,3 +142,9 @@ it('lets the notice use the claim words', () => {
 
   expect(faultsOf('locales/en/app/notice.json')).toEqual([]);
 });
+
+it('checks the workouts too', () => {
+  rmSync(join(dataDir, 'wellness/workouts.json'));
+
+  expect(faultsOf('wellness/workouts.json')).toEqual(['missing file']);
+});

@@ -5,6 +5,7 @@ import { checkLanguage } from './locale-files';
 import { checkPictures } from './picture-rules';
 import { readCatalog } from './read-catalog';
 import { listRecipeIds, readRecipes } from './read-recipes';
+import { checkWellness } from './wellness';
 
 /** English stands for everything that is not a translation, too. */
 export function checkContent(
@@ -26,6 +27,7 @@ export function checkContent(
     ...faultsIn('recipes', checkCollection(dishes)),
     ...faultsIn('ingredients.json', unusedIngredients(catalog, dishes)),
     ...checkPictures(dataDir, listRecipeIds(dataDir)),
+    ...checkWellness(dataDir),
     ...languageFaults,
   ];
 }
