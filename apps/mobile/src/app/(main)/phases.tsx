@@ -1,0 +1,1 @@
+export { PhaseGuideScreen as default } from '@/components/settings/phase-guide-screen';

@@ -1,0 +1,1 @@
+export { NoticeStep as default } from '@/components/onboarding/notice-step';

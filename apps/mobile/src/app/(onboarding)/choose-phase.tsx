@@ -1,0 +1,1 @@
+export { PhaseStep as default } from '@/components/onboarding/phase-step';

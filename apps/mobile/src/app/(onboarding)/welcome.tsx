@@ -1,0 +1,1 @@
+export { LanguageStep as default } from '@/components/onboarding/language-step';

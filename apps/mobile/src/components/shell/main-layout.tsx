@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { useNotificationTaps } from '@/hooks/notifications/use-notification-taps';
+import { ScreenStack } from './screen-stack';
+
+export function MainLayout(): ReactNode {
+  return (
+    <>
+      <ScreenStack />
+      <BackgroundWork />
+    </>
+  );
+}
+
+/** Its own component, so that the writes it follows don't redraw the navigator. */
+function BackgroundWork(): ReactNode {
+  useNotificationTaps();
+  return null;
+}

@@ -1,0 +1,4 @@
+export interface Audio {
+  /** A short bell, heard over any music that is playing. */
+  chime(): void;
+}

@@ -1,0 +1,10 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+
+/** One family a weight, since Android doesn't pick weights of a loaded font. */
+export const fonts = {
+  Inter400: Inter_400Regular,
+  Inter600: Inter_600SemiBold,
+  Inter700: Inter_700Bold,
+};
