@@ -1,0 +1,30 @@
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+
+// Nothing is laid out under Jest. A very tall window makes every list draw all its rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (height) => () => ({ x: 0, y: 0, width: 400, height });
+  return {
+    ...jest.requireActual(
+      '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
+    ),
+    measureParentSize: sized(20_000),
+    measureFirstChildLayout: sized(20_000),
+    measureItemLayout: sized(100),
+  };
+});
+
+// Stores are module state, which would otherwise carry over from test to test.
+const mockStores = [];
+jest.mock('zustand', () => ({
+  create(initializer) {
+    const store = jest.requireActual('zustand').create(initializer);
+    mockStores.push(store);
+    return store;
+  },
+}));
+
+beforeEach(() => {
+  for (const store of mockStores) store.setState(store.getInitialState(), true);
+});
