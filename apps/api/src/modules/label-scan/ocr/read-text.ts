@@ -1,0 +1,117 @@
+import { median, sum } from '../../../statistics';
+import type { Strip, TextLine } from '../text-line';
+import { detectMarks, scaleForDetector, type Mark } from './detect';
+import { boundsOf, tiltOf, toStrip } from './marks';
+import type { Models } from './models';
+import { crop, rotate, straighten, type Picture } from './picture';
+import { recognize, recognizeLine } from './recognize';
+
+/** A quick look at a small copy of a photo, to learn where its print is and how it lies. */
+interface Glance {
+  photo: Picture;
+  small: Picture;
+  marks: Mark[];
+}
+
+const glancePixels = 700_000;
+const closeUpPixels = 2_000_000;
+const idealLineHeight = 40;
+const toleratedTilt = 3;
+/** Bounds the time of a scan. The unit is line heights, each of which holds two or three letters. */
+const maxPrintLength = 3000;
+
+/** Turns a photo upright, enlarges its print, and reads every line. */
+export async function readText(
+  models: Models,
+  photo: Picture,
+): Promise<TextLine[] | 'too-much-text'> {
+  const level = await levelPrint(models, photo);
+  if (level.marks.length === 0) return [];
+
+  const closeUp = await zoomToPrint(level);
+  const upright = (await isUpsideDown(models, level))
+    ? await rotate(closeUp, 180)
+    : closeUp;
+  const strips = (await detectMarks(models, upright))
+    .map(toStrip)
+    .filter((strip) => lengthOf(strip) > 1);
+  if (sum(strips.map(lengthOf)) > maxPrintLength) return 'too-much-text';
+
+  const lines: TextLine[] = [];
+  for (const strip of strips)
+    lines.push(await recognizeLine(models, upright, strip, 1));
+  return lines.filter((line) => line.glyphs.length > 0);
+}
+
+async function glanceAt(models: Models, photo: Picture): Promise<Glance> {
+  const small = await scaleForDetector(
+    photo,
+    Math.min(2, scaleToFill(photo, glancePixels)),
+  );
+  return { photo, small, marks: await detectMarks(models, small) };
+}
+
+async function levelPrint(models: Models, photo: Picture): Promise<Glance> {
+  const glance = await glanceAt(models, photo);
+  const tilt = tiltOf(glance.marks);
+  // A quarter turn loses no detail, so it is preferred where it comes close enough.
+  const quarterTurn = Math.round(tilt / 90) * 90;
+  const turn =
+    Math.abs(tilt - quarterTurn) < toleratedTilt ? quarterTurn : tilt;
+  return turn === 0 ? glance : glanceAt(models, await rotate(photo, -turn));
+}
+
+async function zoomToPrint({ photo, small, marks }: Glance): Promise<Picture> {
+  const [across, down] = [
+    photo.width / small.width,
+    photo.height / small.height,
+  ];
+  const lineHeight = median(marks.map((mark) => toStrip(mark).height)) * down;
+  const margin = 3 * lineHeight;
+  const bounds = boundsOf(marks.flat());
+
+  const left = Math.max(0, Math.floor(bounds.left * across - margin));
+  const top = Math.max(0, Math.floor(bounds.top * down - margin));
+  const width =
+    Math.min(photo.width, Math.ceil(bounds.right * across + margin)) - left;
+  const height =
+    Math.min(photo.height, Math.ceil(bounds.bottom * down + margin)) - top;
+  const print = await crop(photo, { left, top, width, height });
+  return scaleForDetector(
+    print,
+    Math.min(idealLineHeight / lineHeight, scaleToFill(print, closeUpPixels)),
+  );
+}
+
+/** Reads the start of the largest lines both ways up, and trusts the more confident reading. */
+async function isUpsideDown(
+  models: Models,
+  { small, marks }: Glance,
+): Promise<boolean> {
+  const certaintyOf = async (line: Picture): Promise<number> =>
+    sum(
+      (await recognize(models, line)).map(({ confidence }) => confidence ** 4),
+    );
+
+  let lead = 0;
+  for (const strip of marks
+    .toSorted((a, b) => b.length - a.length)
+    .slice(0, 6)
+    .map(toStrip)) {
+    const line = straighten(small, {
+      ...strip,
+      right: Math.min(strip.right, strip.left + 7 * strip.height),
+    });
+    lead +=
+      (await certaintyOf(await rotate(line, 180))) - (await certaintyOf(line));
+  }
+  return lead > 0;
+}
+
+function scaleToFill({ width, height }: Picture, pixels: number): number {
+  return Math.sqrt(pixels / (width * height));
+}
+
+function lengthOf({ left, right, height }: Strip): number {
+  return (right - left) / height;
+}

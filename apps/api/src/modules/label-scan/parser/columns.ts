@@ -1,0 +1,74 @@
+import { measuresNutrient } from './amounts';
+import type { Amount, Entry } from './entries';
+
+/** In line heights. */
+const maxIndent = 2.5;
+const lineSpacing = { least: 0.3, most: 2 };
+
+/** Stacks entries into runs of lines that start under one another, each in reading order. */
+export function findColumns(entries: Entry[], lineHeight: number): Entry[][] {
+  const columns: Entry[][] = [];
+  for (const entry of entries.toSorted((a, b) => a.level - b.level)) {
+    const column = columns.find((lines) =>
+      isUnder(entry, lines.at(-1), lineHeight),
+    );
+    if (column) column.push(entry);
+    else columns.push([entry]);
+  }
+  return columns;
+}
+
+function isUnder(
+  entry: Entry,
+  above: Entry | undefined,
+  lineHeight: number,
+): boolean {
+  if (!above) return false;
+  const drop = (entry.level - above.level) / lineHeight;
+  const indent = Math.abs(entry.left - above.left) / lineHeight;
+  return (
+    drop > lineSpacing.least && drop < lineSpacing.most && indent < maxIndent
+  );
+}
+
+/** Where a table gives amounts both per serving and per 100 g, this drops those per 100 g. */
+export function dropPerHundredColumn(
+  entries: Entry[],
+  lineHeight: number,
+): Entry[] {
+  const hasTwoColumns = entries.some(
+    ({ amounts }) => amounts.filter(measuresNutrient).length > 1,
+  );
+  const header = entries.find(isPerHundredHeader);
+  const heading = header?.amounts.find(isHundred);
+  if (!hasTwoColumns || !header || !heading) return entries;
+
+  const distanceTo = ({ left, right }: Amount): number =>
+    Math.max(left - heading.right, heading.left - right);
+  return entries.map((entry) => {
+    const [nearest, other] = entry.amounts
+      .filter(measuresNutrient)
+      .sort((a, b) => distanceTo(a) - distanceTo(b));
+    const isPerHundred =
+      nearest &&
+      entry.level > header.level &&
+      (other || distanceTo(nearest) < lineHeight);
+    return isPerHundred
+      ? {
+          ...entry,
+          amounts: entry.amounts.filter((amount) => amount !== nearest),
+        }
+      : entry;
+  });
+}
+
+function isPerHundredHeader({ words, amounts }: Entry): boolean {
+  return (
+    /^$|\b(?:per|pro|je|pour|par|por|na|w)$/i.test(words) &&
+    amounts.some(isHundred)
+  );
+}
+
+function isHundred({ digits, unit }: Amount): boolean {
+  return /^1[0o]{2}$/i.test(digits) && (unit === 'g' || unit === 'ml');
+}

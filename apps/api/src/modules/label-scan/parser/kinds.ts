@@ -1,0 +1,41 @@
+import type { NutrientKind } from '@lovage/shared';
+import { withoutBrackets } from './brackets';
+
+/** Stems, so that each covers its word in most languages that use the Latin alphabet. */
+const vitaminStems = [
+  String.raw`[vw]itamin|\bvit\b|^[bdk]\d+$`,
+  'retinol|retinyl|beta.?[ck]arot|th?iamin|ribofla[vw]in|niac[iy]n|ni[ck]otinamid|pantoth?[eé]n|p[yi]rido[xk]',
+  'biot[iy]n|folat|folacin|folic|folique|folsaure|folsyra|foliumzuur|foliowy|[ck]obalamin|as[ck]orbi',
+  String.raw`[ck]alciferol|to[ck]o(?:ph|f)erol|phytonadion|menaquinon|phylloquinon|^(?:ch|c|k)olin[ea]?$`,
+];
+
+/** Whole names, because a compound such as magnesium stearate is an ingredient. */
+const mineralNames = [
+  'calcium|calcio|kalcium|kalsiyum|wapn',
+  'iron|eisen|fer|hierro|ferro|ijzer|jarn|zelazo|demir',
+  'magn[eé]sium|magnesio|magnez|magnezyum',
+  'zinc|zink|zinco|cinc|cynk|cinko',
+  'iodine|iodide|[ij]od|iode|[iy]odo|iodio|jodium|iyot',
+  's[eé]l[eé]n(?:ium|io|yum)?',
+  'copper|kupfer|cuivre|cobre|rame|koper|koppar|miedz|bakir',
+  'mangan(?:[eè]se|eso|es)?|mangaan',
+  'chrom(?:ium|e)?|cromo|chroom|krom',
+  'mol[yi]bd[eè]e?n(?:um|e|o|io)?',
+  'potassium|potass?io|kalium|potas|potasyum',
+  'sodium|sodio|natrium|sod|sodyum',
+  'phosphor(?:o?us|e)?|fosforo?',
+  'chloride?|chlorure|cloruro|cloreto',
+  'fluoride?|fluorur[eo]|fluor',
+  'boron|bor[eo]?|silicon|sili[cz]ium|silicio|sulfur|sulphur|vanadium|nickel|tin|lithium|strontium',
+];
+
+const vitamin = new RegExp(vitaminStems.join('|'), 'i');
+const mineral = new RegExp(
+  `^(?:elemental |total )?(?:${mineralNames.join('|')})$`,
+  'i',
+);
+
+export function kindOf(name: string): NutrientKind {
+  if (vitamin.test(name)) return 'vitamin';
+  return mineral.test(withoutBrackets(name).trim()) ? 'mineral' : 'ingredient';
+}

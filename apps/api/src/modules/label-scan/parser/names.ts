@@ -1,0 +1,50 @@
+import { withoutBrackets } from './brackets';
+import {
+  ingredientsHeading,
+  isBoilerplate,
+  leadIn,
+  nameEnding,
+  partOfRowAbove,
+} from './phrases';
+import { mendSpelling } from './spelling';
+
+const maxWords = 9;
+
+/** The nutrient that some words name, without its "(as …)" form, or undefined if they name none. */
+export function toName(words: string): string | undefined {
+  const name = withoutBrackets(mendSpelling(words))
+    .replace(partOfRowAbove, '')
+    .replace(leadIn, '')
+    .replace(/[®™†‡*?"]|(?<=\p{L}{2})TM\b/gu, ' ')
+    .replace(/[\s,](?:as|from|als|aus|como|sous forme)\s.*/, '')
+    .replace(/(?:less than|approx\.?|\bmin\.|\bca\.)\s*$/i, '')
+    .replace(/^[^\p{L}\d]+|[^\p{L}\d%+]+$/gu, '')
+    .replace(/\s+/g, ' ');
+
+  return isName(name) ? name + vitaminNote(name, words) : undefined;
+}
+
+function isName(name: string): boolean {
+  return (
+    /\p{L}{3}|^[BDKQ]\d+$/u.test(name) &&
+    name.split(' ').length <= maxWords &&
+    !isBoilerplate(name) &&
+    !nameEnding.test(name) &&
+    !ingredientsHeading.test(`${name}:`)
+  );
+}
+
+/** The one note worth keeping, as in "Ascorbic acid (vitamin C)". */
+function vitaminNote(name: string, words: string): string {
+  const note = /\(vitamin[ae]? [A-K]\d{0,2}\)/i.exec(mendSpelling(words));
+  return note && !/vitamin/i.test(name) ? ` ${note[0]}` : '';
+}
+
+/** A bilingual panel prints most names twice, as "Niacin / Niacina". This keeps the first of each. */
+export function keepFirstLanguage<Named extends { name: string }>(
+  rows: Named[],
+): Named[] {
+  const doubled = rows.filter(({ name }) => name.includes('/')).length;
+  if (doubled < 2 || doubled < rows.length / 3) return rows;
+  return rows.map((row) => ({ ...row, name: row.name.replace(/\s*\/.*/, '') }));
+}

@@ -1,0 +1,52 @@
+/** The stock phrases of labels, spelled without accents because text reading drops them. */
+
+function anyWord(...phrases: string[]): RegExp {
+  return new RegExp(
+    `\\b(?:${phrases.join('|').replaceAll(' ', ' ?')})\\b`,
+    'i',
+  );
+}
+
+const panelWording = anyWord(
+  'servings?|serve|facts|amounts? per|daily values?|dv|nrv|rdi|rda|ri|reference|established|information|quantity',
+  'calories?|calorias|energy value|net (?:wt|weight)|contents|each|per|batch|lot|exp',
+  'portion|pro|tagesdosis|tagesportion|nahrwerte?|brennwert|inhalt|fullmenge|nettogewicht',
+  'par|pour|valeurs?|vnr|poids|porcion|por|dosis|valor|valori|vrn|peso|porzione|dose|dagdosering',
+);
+
+const prose = anyWord(
+  'take|daily|day|adults?|children|your?|this|these|is|are|not|no|may|should|if|use|keep|store|consult',
+  'supports?|helps?|maintains?|directions?|warnings?|caution|suggested|manufactured|distributed|made|www|com',
+  'taglich|nicht|einnehmen|ist|sind|jour|prendre|pas|est|tomar|dia|giorno|non(?!-)|niet',
+);
+
+const energyRow = /^\W*(?:energy|energie|energia|energi)\W*(?:\d.*)?$/i;
+
+/** Whether words are a heading, a footnote or a sentence, and so name no nutrient. */
+export function isBoilerplate(words: string): boolean {
+  return panelWording.test(words) || prose.test(words) || energyRow.test(words);
+}
+
+/** Starts a paragraph that is no longer part of an ingredient list. */
+export const afterIngredients = anyWord(
+  'contains(?! ?(?:<|less|\\d))|allergens?|allergy|gluten free|free (?:of|from)|directions?|warnings?|caution|suggested',
+  'manufactured|distributed|made (?:in|for|by)|keep|store|take|not|www|hinweise?|verzehrempfehlung|conseils?|modo de',
+);
+
+export const ingredientsHeading =
+  /(?:[il1]ngr[eé]d[il1]ent(?:s|es|i|en)?|zutaten|ingredienser|sk[lt]adniki|icindekiler|excipients?) ?[:;]|^(?:other |inactive )?ingredients$/i;
+
+export const blendName =
+  /blend|complex|matrix|formula\b|cultures|strains|mischung|komplex|m[eé]lange|mezcla|miscela|mistura/i;
+
+/** Introduces a row that is part of the one above: "of which sugars", "equiv. to vitamin D3". */
+export const partOfRowAbove =
+  /^\W*(?:of which|equiv(?:alent|\.)?(?: to)?|provid(?:ing|es)|containing|yielding|supplying|[il]nclud(?:es|ing)|incl\.|standardi[sz]ed (?:to contain|to|for)|davon|dont|de (?:las|los) cuales|di cui|dos quais|waarvan|varav|w tym)(?!\p{L})\W*/iu;
+
+/** Ends the words before a run of amounts: "Each capsule contains", "1 Kapsel enthält". */
+export const leadIn =
+  /^.*\b(?:contains?|provides?|[il]ncludes|enthalt(?:en)?|contient|contienen?|contem|bevat)\b:?/i;
+
+/** Words that finish a name but are not one. */
+export const nameEnding =
+  /^(?:(?:acid|bark|berry|blend|complex|concentrate|dried|dry|ext|extract|flower|fresh|fruit|hcl|herb|hydrochloride|leaf|oil|peel|plant|powder|rhizome|root|seed|stem|whole|and)\W*)+$/i;

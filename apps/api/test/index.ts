@@ -1,0 +1,2 @@
+export { drawLabel } from './draw-label';
+export { startTestServer, type TestServer } from './start-server';
