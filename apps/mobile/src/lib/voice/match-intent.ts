@@ -3,39 +3,45 @@ import { phraseTables } from './phrase-tables';
 import { readAmount } from './read-amount';
 import { readWords } from './read-words';
 import type { VoiceLanguage } from './voice-languages';
-import { amountRoles, type Role } from './word';
+import { amountRoles, numberRoles, type Role } from './word';
 
 /** Longer text is refused unread. */
 export const maxCommandLength = 200;
 
+const drinkRoles: Role[] = [...amountRoles, 'each', 'water', 'waterDetail'];
+const timeRoles: Role[] = ['preposition', 'postposition', 'circumstance'];
+
 // A command runs only if every word of the sentence has a role that fits it.
 // So "coconut", "tomorrow" or "Anna" stops a write without being listed anywhere.
-const courtesyRoles: Role[] = ['greeting', 'request', 'link', 'today', 'and'];
-const neutralRoles: Role[] = [...courtesyRoles, 'filler', 'opener', 'setting'];
-const bareWaterRoles: Role[] = [
-  ...courtesyRoles,
-  ...amountRoles,
-  'water',
-  'waterDetail',
+const courtesyRoles: Role[] = [
+  'greeting',
+  'request',
+  'link',
+  'today',
+  'now',
+  'and',
+  'with',
 ];
+const neutralRoles: Role[] = [
+  ...courtesyRoles,
+  'filler',
+  'opener',
+  'anyPerson',
+  'speaker',
+];
+const bareWaterRoles: Role[] = [...courtesyRoles, ...drinkRoles];
 const intakeRoles: Role[] = [
   ...neutralRoles,
+  ...timeRoles,
   'add',
   'record',
   'drank',
-  'finished',
-  'circumstance',
 ];
-const waterRoles: Role[] = [...intakeRoles, ...bareWaterRoles];
+const waterRoles: Role[] = [...intakeRoles, ...drinkRoles, 'finished'];
 const supplementRoles: Role[] = [...intakeRoles, 'supplements', 'took'];
 const workoutRoles: Role[] = [...neutralRoles, 'workout', 'start', 'article'];
-const summaryTopics: Role[] = [
-  'water',
-  'supplements',
-  'drank',
-  'progress',
-  'today',
-];
+const dayTopics: Role[] = ['summary', 'progress', 'today'];
+const intakeTopics: Role[] = ['water', 'container', 'supplements', 'drank'];
 
 /** The command in a spoken or typed sentence. An amount comes back as heard, even out of range. */
 export function matchIntent(
@@ -49,7 +55,7 @@ export function matchIntent(
 
   const asks = isQuestion(text, roles);
   if (wantsSummary(roles, asks)) return { kind: 'daySummary' };
-  if (asks) return null;
+  if (asks || isAboutSomeoneElse(roles)) return null;
   if (marksSupplements(roles)) return { kind: 'markSupplementsTaken' };
   if (startsWorkout(roles)) return { kind: 'startWorkout' };
   const ml = logsWater(roles) ? readAmount(words) : null;
@@ -58,16 +64,19 @@ export function matchIntent(
 
 /** The noun of "after my run" or "before the workout" says when, not what. */
 function markCircumstances(roles: Role[]): Role[] {
-  let followsSetting = false;
   return roles.map((role, index) => {
-    const isSettingNoun = followsSetting;
-    if (role !== 'link') followsSetting = role === 'setting';
-    if (isSettingNoun && role === 'workout' && !roles.includes('start'))
-      return 'filler';
-    if (isSettingNoun && role === 'unknown' && roles[index + 1] !== 'water')
-      return 'circumstance';
-    return role;
+    if (role !== 'unknown' && role !== 'workout') return role;
+    const before = roles.slice(0, index).filter(isNotLink).at(-1);
+    const after = roles.slice(index + 1).find(isNotLink);
+    const tellsTime =
+      after === 'postposition' ||
+      (before === 'preposition' && after !== 'water');
+    return tellsTime ? 'circumstance' : role;
   });
+}
+
+function isNotLink(role: Role): boolean {
+  return role !== 'link';
 }
 
 function isQuestion(text: string, roles: Role[]): boolean {
@@ -81,57 +90,79 @@ function isQuestion(text: string, roles: Role[]): boolean {
   );
 }
 
-/** The summary stores nothing, so each further cue excuses one unknown word. */
+/** Czech "vypil" is "he drank", and "vypil jsem" is "I drank". */
+function isAboutSomeoneElse(roles: Role[]): boolean {
+  return roles.includes('anyPerson') && !roles.includes('speaker');
+}
+
+/** The summary stores nothing, so its cues may excuse an unknown word each. */
 function wantsSummary(roles: Role[], asks: boolean): boolean {
-  const isNamed = roles.includes('summary');
-  if (!isNamed && !asks) return false;
-  const topics = summaryTopics.filter((topic) => roles.includes(topic)).length;
-  const furtherCues = isNamed ? topics + Number(asks) : topics - 1;
-  return roles.filter((role) => role === 'unknown').length <= furtherCues;
+  if (!asks && !roles.includes('summary')) return false;
+  const dayCues = dayTopics.filter((topic) => roles.includes(topic)).length;
+  const intakeCues = intakeTopics.filter((topic) =>
+    roles.includes(topic),
+  ).length;
+  const unknowns = roles.filter((role) => role === 'unknown').length;
+  // "Water" alone excuses nothing: "how do I boil water" asks something else.
+  return dayCues > 0 ? unknowns <= dayCues + intakeCues : unknowns < intakeCues;
 }
 
 function marksSupplements(roles: Role[]): boolean {
-  const finishedTodays = roles.includes('finished') && roles.includes('today');
-  const saysTaken =
-    finishedTodays || hasAny(roles, ['took', 'drank', 'record']);
   return (
-    saysTaken &&
     roles.includes('supplements') &&
-    hasOnly(roles, supplementRoles)
+    hasAny(roles, ['took', 'drank', 'record']) &&
+    hasOnly(withoutSideDrink(roles), supplementRoles)
   );
+}
+
+/** Leaves the water out of "I took my vitamins with a glass of water". */
+function withoutSideDrink(roles: Role[]): Role[] {
+  let isSideDrink = false;
+  return roles.filter((role) => {
+    if (role !== 'link' && !drinkRoles.includes(role))
+      isSideDrink = role === 'with';
+    return !isSideDrink;
+  });
 }
 
 function startsWorkout(roles: Role[]): boolean {
   return (
-    roles.includes('start') &&
     roles.includes('workout') &&
+    hasAny(roles, ['start', 'now']) &&
     hasOnly(roles, workoutRoles)
   );
 }
 
 function logsWater(roles: Role[]): boolean {
-  if (!hasOnly(roles, waterRoles) || hasClockTime(roles)) return false;
+  if (!hasOnly(roles, waterRoles) || poursIntoContainer(roles)) return false;
   const namesWater = roles.includes('water');
   const isMeasured = hasAny(roles, ['unit', 'container']);
   if (roles.includes('record')) return namesWater || isMeasured;
   // "I had a glass" is as likely to be wine.
   if (roles.includes('drank')) return namesWater || roles.includes('unit');
+  if (roles.includes('finished')) return namesWater && isMeasured;
   // "Add water after the rice" is cooking.
-  if (roles.includes('add'))
-    return (namesWater || isMeasured) && !roles.includes('circumstance');
+  if (roles.includes('circumstance')) return false;
+  if (roles.includes('add')) return namesWater || isMeasured;
+  return namesWater && isMeasured && isBareAmount(roles);
+}
+
+/** "Put water in the bottle" names a container but counts none. */
+function poursIntoContainer(roles: Role[]): boolean {
+  const water = roles.indexOf('water');
+  const container = roles.indexOf('container');
+  if (water === -1 || container < water) return false;
   return (
-    namesWater &&
-    isMeasured &&
-    (roles.includes('finished') || hasOnly(roles, bareWaterRoles))
+    roles.slice(water, container).includes('filler') &&
+    !hasAny(roles.slice(water), numberRoles)
   );
 }
 
-/** Polish "o 8 szklankę" is a glass at eight, not eight glasses. */
-function hasClockTime(roles: Role[]): boolean {
-  return roles.some(
-    (role, index) =>
-      roles[index - 1] === 'setting' &&
-      (role === 'digits' || role === 'number'),
+/** "Two glasses of water" needs no verb, but "my water bottle" is no command. */
+function isBareAmount(roles: Role[]): boolean {
+  return (
+    hasOnly(roles, bareWaterRoles) &&
+    (roles[0] !== 'link' || hasAny(roles, numberRoles))
   );
 }
 

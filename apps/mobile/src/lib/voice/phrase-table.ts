@@ -13,7 +13,7 @@ export interface WordLists {
   /** Asks for information: "how", "did I", "show". */
   question: Entries;
   /** Makes a question only at the start of a sentence: "habe ich". */
-  opener: Entries;
+  opener?: Entries;
   /** May stand before the start of a sentence: "hey", "well". */
   greeting: Entries;
   /** Keeps a sentence a command despite its question mark: "could you". */
@@ -36,17 +36,29 @@ export interface WordLists {
   /** What the speaker did with supplements only. */
   took: Entries;
   /** Drank, of a bottle; ran out, of water or supplements. */
-  finished: Entries;
+  finished?: Entries;
+  /** Past forms that are about someone else unless `speaker` is said too. */
+  anyPerson?: Entries;
+  speaker?: Entries;
   start: Entries;
-  /** Prepositions whose noun needn't be known: "after", "with". */
-  setting: Entries;
-  /** What stands before a noun: "the", "my", "of". */
+  /** Turns a wish to work out into a command. */
+  now: Entries;
+  /** Tells the time by the next noun, which needn't be listed: "after". */
+  preposition: Entries;
+  /** The same, where the noun comes first: "után". */
+  postposition?: Entries;
+  /** When or where something was drunk or taken: "tonight", "at work". */
+  circumstance: Entries;
+  with: Entries;
+  /** Small words that fit even without a verb: "the", "my", "of". */
   link: Entries;
   /** Everyday words that change no command. */
   filler: Entries;
   /** "A", which is also the number one. */
-  article: Entries;
+  article?: Entries;
   and: Entries;
+  /** Says that a size is per glass and not the total. */
+  each: Entries;
   /** The spoken decimal separator. */
   point: Entries;
 }

@@ -1,12 +1,15 @@
 import { readNumber } from './read-number';
-import { numberRoles, type Word } from './word';
+import { numberRoles, type Role, type Word } from './word';
 
 const defaultMl = 250;
+const sizeTies: Role[] = ['container', 'link', 'preposition', 'with'];
 
 /** A run of number words, and the unit or container that follows it, if any. */
 interface Measure {
   run: Word[];
   of: Word | null;
+  /** The role of the word before the run. */
+  after: Role | undefined;
 }
 
 /** One drink, such as "half of a 750 ml bottle". Its parts multiply. */
@@ -20,8 +23,11 @@ interface Portion {
 export function readAmount(words: Word[]): number | null {
   const measures = findMeasures(words);
   if (measures.length === 0) return defaultMl;
+  const saysEach = words.some(({ role }) => role === 'each');
   let total = 0;
   for (const group of splitAtAnd(measures)) {
+    if (mayBeClockTime(group) || (!saysEach && mayStateTotal(group)))
+      return null;
     const portion = readPortion(group);
     const ml = portion && millilitersOf(portion);
     if (ml === null) return null;
@@ -33,25 +39,38 @@ export function readAmount(words: Word[]): number | null {
 function findMeasures(words: Word[]): Measure[] {
   const measures: Measure[] = [];
   let run: Word[] = [];
+  let after: Role | undefined;
   for (const word of [...words, null]) {
     if (word && numberRoles.includes(word.role)) {
       run.push(word);
       continue;
     }
+    if (word && standsInside(run, word)) continue;
     const previous = measures.at(-1);
     if (word?.role === 'unit' || word?.role === 'container') {
-      measures.push({ run, of: word });
+      measures.push({ run, of: word, after });
     } else if (previous && isAndFraction(run)) {
       // "A liter and a half" is read as "one and a half liters".
       if (previous.run.length === 0)
         previous.run.push({ role: 'number', value: 1 });
       previous.run.push(...run);
     } else if (run.some(({ role }) => role !== 'article' && role !== 'and')) {
-      measures.push({ run, of: null });
+      measures.push({ run, of: null, after });
     }
     run = [];
+    after = word?.role;
   }
   return measures;
+}
+
+/** The "large" of "two large glasses" and the "then" of "and then a bottle". */
+function standsInside(run: Word[], { role }: Word): boolean {
+  if (role === 'waterDetail') return run.length > 0;
+  return (
+    (role === 'filler' || role === 'link') &&
+    run.length === 1 &&
+    run[0]?.role === 'and'
+  );
 }
 
 function isAndFraction(run: Word[]): boolean {
@@ -61,12 +80,29 @@ function isAndFraction(run: Word[]): boolean {
 /** "A glass and a bottle" is two portions. */
 function splitAtAnd(measures: Measure[]): Measure[][] {
   const groups: Measure[][] = [];
-  for (const { run, of } of measures) {
-    const startsWithAnd = run[0]?.role === 'and';
+  for (const measure of measures) {
+    const startsWithAnd = measure.run[0]?.role === 'and';
     if (startsWithAnd || groups.length === 0) groups.push([]);
-    groups.at(-1)?.push({ run: startsWithAnd ? run.slice(1) : run, of });
+    groups
+      .at(-1)
+      ?.push(
+        startsWithAnd ? { ...measure, run: measure.run.slice(1) } : measure,
+      );
   }
   return groups;
+}
+
+/** Polish "o 8 szklankę" is a glass at eight, not eight glasses. */
+function mayBeClockTime([first]: Measure[]): boolean {
+  return first?.after === 'preposition' && first.run.length > 0;
+}
+
+/** "Two glasses of 500 ml" is a liter, but "two glasses, about 500 ml" may not be. */
+function mayStateTotal([first, second]: Measure[]): boolean {
+  if (first?.of?.role !== 'container' || second?.of?.role !== 'unit')
+    return false;
+  const isTied = sizeTies.some((role) => role === second.after);
+  return !isTied && (readNumber(first.run) ?? 1) !== 1;
 }
 
 function readPortion(measures: Measure[]): Portion | null {
@@ -92,8 +128,8 @@ function moveCountToContainer(measures: Measure[]): Measure[] {
     size.run[1]?.role === 'digits' || readNumber(size.run) === null;
   if (!hasTwoNumbers || container.run.length > 0) return measures;
   return [
-    { run: size.run.slice(1), of: size.of },
-    { run: size.run.slice(0, 1), of: container.of },
+    { ...size, run: size.run.slice(1) },
+    { ...container, run: size.run.slice(0, 1) },
     ...others,
   ];
 }
@@ -101,9 +137,11 @@ function moveCountToContainer(measures: Measure[]): Measure[] {
 function millilitersOf({ share, units, containers }: Portion): number | null {
   // Japanese names a container and then counts it with another word: コップ2杯.
   const counted = containers.filter(({ count }) => count !== 1);
-  const size = units.length > 0 ? statedSize(units) : usualSize(containers);
-  if (size === null || counted.length > 1) return null;
-  return share * (counted[0]?.count ?? 1) * size;
+  const usualSize = containers[0]?.ml ?? null;
+  if (counted.length > 1 || containers.some(({ ml }) => ml !== usualSize))
+    return null;
+  const size = units.length > 0 ? statedSize(units) : usualSize;
+  return size === null ? null : share * (counted[0]?.count ?? 1) * size;
 }
 
 /** "1 liter 200 ml" adds up, but "200 ml, 300 ml" may be a correction. */
@@ -114,8 +152,4 @@ function statedSize(units: Portion['units']): number | null {
   return descends
     ? units.reduce((sum, { count, ml }) => sum + count * ml, 0)
     : null;
-}
-
-function usualSize([first, ...others]: Portion['containers']): number | null {
-  return first && others.every(({ ml }) => ml === first.ml) ? first.ml : null;
 }

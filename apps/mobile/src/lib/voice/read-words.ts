@@ -1,16 +1,18 @@
+import { parseTypedNumber } from '../locale/typed-number';
 import { lexiconOf, lookUp, type Lexicon } from './lexicon';
 import type { PhraseTable } from './phrase-table';
 import { standardize } from './spelling';
 import { amountRoles, unknownWord, type Role, type Word } from './word';
 
 const mostWordsInPhrase = 5;
-const mostLettersInPart = 16;
+const mostLettersInPart = 26;
 const unknownLetterCost = 10;
 const compoundRoles: Role[] = [...amountRoles, 'water'];
 
-// A fraction, a number or clock time, a minus sign, or a run of letters.
+// A fraction, a number or clock time, a run of letters, or a sign that changes
+// a number's meaning and so must not vanish like punctuation.
 const tokenPattern =
-  /(?:\d+ )?\d\/\d+|\d+(?:[.,:]\d+)*|(?<!\S)(?:[.,]\d+|[-−](?=\d))|[\p{L}\p{M}]+/gu;
+  /(?:\d+ )?[1-3]\/[2-4]|\d+(?:[.,:]\d+)*|(?<!\S)(?:[.,]\d+|[-−](?=\d))|h2o|[\p{L}\p{M}]+|[\p{N}\p{Sc}%]/gu;
 
 /** Gives each word or phrase of a sentence its role, in the order spoken. */
 export function readWords(text: string, table: PhraseTable): Word[] {
@@ -58,15 +60,17 @@ function readUnlisted(token: string, table: PhraseTable): Word[] {
 }
 
 function readDigits(token: string): Word {
-  const fraction = /^(?:(\d+) )?([1-3])\/([2-4])$/.exec(token);
-  if (fraction) {
-    const [, whole, numerator, denominator] = fraction;
-    const value = Number(whole ?? 0) + Number(numerator) / Number(denominator);
-    return { role: value < 1 ? 'fraction' : 'digits', value };
-  }
+  // Recognizers group thousands with either mark, whatever the language.
   const hasThousands = /^[1-9]\d{0,2}([.,]\d{3})+$/.test(token);
-  const value = Number(token.replace(/[.,]/g, hasThousands ? '' : '.'));
-  return Number.isNaN(value) ? unknownWord : { role: 'digits', value };
+  const value = parseTypedNumber(
+    hasThousands ? token.replace(/\D/g, '') : token,
+    'en',
+  );
+  if (value === null) return unknownWord;
+  return {
+    role: token.includes('/') && value < 1 ? 'fraction' : 'digits',
+    value,
+  };
 }
 
 interface Split {

@@ -8,7 +8,8 @@ export function standardize(text: string): string {
     .replace(/ς/g, 'σ')
     .replace(/ş/g, 'ș')
     .replace(/ţ/g, 'ț')
-    .replace(/ʼ/g, "'");
+    .replace(/ʼ/g, "'")
+    .replace(/[๐-๙]/g, (digit) => String('๐๑๒๓๔๕๖๗๘๙'.indexOf(digit)));
 }
 
 export function withoutAccents(text: string): string {

@@ -7,7 +7,6 @@ export type Role =
   | 'fraction'
   | 'unit'
   | 'container'
-  | 'circumstance'
   | 'unknown';
 
 export interface Word {

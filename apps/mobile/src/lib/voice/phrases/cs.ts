@@ -9,54 +9,73 @@ export const cs: PhraseTable = {
   },
   words: {
     refusal: `
-      ne nikdy bez zítra včera později kromě výjimkou musím budu sebou`,
+      ne nikdy bez zítra včera později kromě výjimkou musím budu sebou denně
+      každý-den vitam(í|i)ny-(a|k) s-sebou počasí hodin`,
     question: `
       kolik jak jak(ý|á|é) co kdy kde jestli zda ukaž ukázat řekni zobraz(|it)
-      pověz`,
-    opener: '',
+      pověz dej-mi`,
     greeting: 'ahoj hej no tak dobře jo ano díky děkuji dobré-ráno',
     request: `
-      prosím prosím-tě můžeš můžete můžeme (mohl|mohla)-bys mohli-byste`,
+      prosím prosím-tě můžeš můžete můžeme (mohl|mohla)-bys mohli-byste
+      (nemohl|nemohla)-bys zapíšeš označíš zaznamenáš přidáš spustíš`,
     water: `
       vod(a|u|y|ě|ou) vodičk(u|y) minerálk(a|u|y) pitn(ý|ého)-režim(|u)`,
     waterDetail: `
       trochu asi zhruba přibližně cca velk* mal(á|ou|é|ý) pln(á|ou|é) studen*
-      tepl* vlažn* čist* (|ne)perliv* minerální z-kohoutku cel(ou|ý)`,
+      tepl* vlažn* čist* (|ne)perliv* minerální z-kohoutku cel(ou|ý)
+      s-(citronem|ledem) obyčejn* kohoutkov* navíc příjem příjmu další přesně
+      hork* chladn* čerstv* pramenit* filtrovan* nějak(ou|ých) ledov*`,
     supplements: `
       doplňk(y|ů) doplněk suplement(y|ů) supl(e|íky) vitam(í|i)n(y|ů|ky)
       prášky tablet(y|ky) pilulky kapsle`,
     workout: `
-      trénink(|u|em) tréninkov* cvičení(|m) (|za)cvičit (|za)trénovat workout`,
+      trénink(|u|em) tréninkov* cvičení(|m) (|za)cvičit (|za)trénovat workout
+      cvičební* cviky cvičíme cvičme posilování`,
     summary: `
       shrnutí shrň shrnout souhrn přehled pokrok(|y) stav bilanc(e|i)
-      statistik(y|u) report na-tom`,
-    progress: 'vedu jde daří zbývá chybí cíl(|e) dost zatím vypadá',
-    today: 'dnes dneska dneš(ek|ku|ka) dnešní* den dne denní*',
+      statistik(y|u) report na-tom rekapitul* výsledky zprávu hlášení
+      vyhodnocení zhodnoť`,
+    progress: `
+      vedu jde daří zbývá chybí cíl(|e) dost vypadá splnil(|a) stojím probíhá
+      šlo`,
+    today: 'dnes dneska dneš(ek|ku|ka) dnešní* den dne denní* zatím',
     add: 'přid(ej|ejte|at|áš) přič(ti|íst) připiš plus dej hoď',
     record: `
       zapiš(|te) zapsat zaznamen(ej|ejte|at) označ(|it|te) (od|za)škrtn(i|out)
-      ulož(|it) poznamenej poznač zaeviduj potvrď`,
-    drank: `
-      (|vy|na|do)pil(|a) vypit(o|ou|á|é|ý) (dal|dala)-jsem-si
-      jsem-si-(|právě-|dnes-)(dal|dala) (měl|měla)-jsem jsem-(měl|měla)`,
+      ulož(|it) poznamenej poznač zaeviduj potvrď zaloguj zadej zadat
+      započítej odfajfkuj zapíšeš označíš zaznamenáš eviduj napiš napsat
+      připsat poznamenat zaregistruj vlož`,
+    drank: '(|vy|na|do)pil(|a) vypit(o|ou|á|é|ý) dal(|a) měl(|a)',
     took: `
       vzal(|a) užil(|a) spolkl(|a) snědl(|a) bral(|a) vzat(é|y|o)
-      užit(é|y|o|í) hotov(o|é) splněn(o|é)`,
-    finished: '',
+      užit(é|y|o|í) hotov(o|é) splněn(o|é) v-sobě spolknut(é|y) spolykal(|a)
+      splněny`,
+    anyPerson: `
+      (|vy|na|do)pil(|a) (dal|měl|vzal|užil|spolkl|spolykal|snědl|bral)(|a)`,
+    speaker: 'jsem sem',
     start: `
       spusť(|te) spustit začn(i|ěme|ěte|eme) začít začín(ám|áme) zahaj(|te)
       zahájit zapn(i|out) (|od|na)startuj start pusť otevři (jdeme|jdem|jdu)
-      pojď(|me) čas připraven(|a|ý|á)`,
-    setting: 'po před během při s v ve',
-    link: 'můj moje moji mé mého mých svoje své svůj',
+      pojď(|me) čas připraven(|a|ý|á) spustíš pustit odstartovat jde-se
+      hurá-na dáme rozjeď cvičíme cvičme aktivuj otevřít`,
+    now: 'teď hned nyní',
+    preposition: 'po před během při v ve',
+    circumstance: '(dnes|dneska)-večer doma na-lačno',
+    with: 's',
+    link: `
+      můj moje moji mé mého mých svoje své svůj ještě svou svoji mou mém svém`,
     filler: `
-      já jsem mi mě si se už již právě teď zrovna ještě další taky také
-      všechn(y|o) vše všech jako že to je jsou mám do na k ke za pro chci
-      (chtěl|chtěla|rád|ráda)-bych ráno ranní večer(|ní) dopoledne odpoledne
-      snídani oběd(|u|ě) večeři chvílí deníku aplikace časovač stopky stravy
-      dávku`,
-    article: '',
+      já mi mě si se už již právě zrovna taky také všechn(y|o) vše všech jako
+      že to je jsou mám do na k ke za pro chci (chtěl|chtěla|rád|ráda)-bych
+      ráno ranní večer(|ní) dopoledne odpoledne snídani oběd(|u|ě) večeři
+      chvílí deníku aplikace časovač stopky stravy dávku před-chvílí konečně
+      svých svého nový naplánovan* záznam(|u) byly bych měření odpočet plán
+      program potravinové výživové tu ty ten zase znovu opět nedávno
+      před-chvilkou teďka rychle jako-obvykle mimochodem poledne svačině
+      snídaní obědem večeří historie počítadla sestav(a|u) jednotku lekci náš
+      tam`,
     and: 'a',
+    each: 'každ(á|ý)',
     point: 'čárka celých celá celé',
   },
   numbers: {

@@ -10,7 +10,8 @@ export const nl: PhraseTable = {
   words: {
     refusal: `
       niet geen nooit zonder morgen gisteren straks later moet zal behalve
-      paar met-me water-op-het`,
+      paar met-me water-op-het per-dag elke-dag zijn-op is-op klaar-met
+      zet-(|het-)water het-weer hoe-laat nu-af`,
     question: `
       hoe hoeveel wat waar wanneer welke of toon laat-zien zien vertel geef
       geven weten heb-je`,
@@ -21,49 +22,77 @@ export const nl: PhraseTable = {
       alsjeblieft alstublieft aub graag (kun|kan|wil|zou)-(je|jij)
       (kunt|wilt)-u (kunnen|zullen)-we`,
     water: `
-      water (kraan|mineraal|bron|drink|bruis)water waterinname water-op
-      wat-water`,
+      water (kraan|mineraal|bron|drink|bruis)water waterinname wat-water
+      water-bij (glas|glazen|glaasje)-water-op`,
     waterDetail: `
       extra ander meer ongeveer zo'n circa groot grote klein(|e) vol(|le) heel
-      hele koud warm lauw plat`,
+      hele koud warm lauw plat beetje met-citroen bruisend gewoon flink(|e)
+      bijna ruim precies lekker(|e) gefilterd ijskoud heet plusminus pakweg`,
     supplements: `
       (|voedings)supplement(|en) vitamine(s|n) (|vitamine)pillen pilletjes
-      tabletten capsules`,
+      tabletten capsules (ochtend|avond)(supplementen|vitamines)
+      vitaminetabletten supps`,
     workout: `
       training workout work-out trainen sporten oefening(|en)
-      (|trainings|sport)sessie (trainings|workout)timer`,
+      (|trainings|sport)sessie (trainings|workout)timer
+      zet-(de|mijn)-(trainingstimer|workouttimer|training|workout)(|-timer)-aan
+      sport trainingsprogramma ochtendtraining oefenprogramma sportprogramma
+      oefenen fitness beweging bewegen trainingsschema sporttimer
+      sportoefeningen`,
     summary: `
       (|dag)(overzicht|samenvatting|rapport|verslag) voortgang status
-      (|tussen)stand samen samenvatten statistieken ervoor hoe-doe-ik`,
-    progress: 'gaat ging sta staat doel waterdoel genoeg ver tot-nu-toe',
-    today: 'vandaag dag dagelijkse',
-    add: 'voeg toevoegen erbij plus zet zetten',
+      (|tussen)stand samen samenvatten statistieken ervoor hoe-doe-ik update
+      stand-van-zaken resultaten vooruitgang vorderingen terugblik balans`,
+    progress: `
+      gaat ging sta staat doel waterdoel genoeg ver gegaan verloopt gehaald
+      ziet eruit`,
+    today: 'vandaag dag dagelijkse tot-nu-toe',
+    add: `
+      voeg toevoegen erbij plus er-(|even-|maar-|nog-)bij water-bij bijzetten
+      in-(mijn|het)-logboek erin in-(mijn|het)-dagboek`,
     record: `
       log loggen noteer noteren registreer registreren markeer markeren vink
       afvinken afgevinkt schrijf opschrijven bijschrijven tel voer invoeren
-      vastleggen`,
-    drank: 'gedronken dronk opgedronken gehad genomen water-op drink-nu',
-    took: 'ingenomen geslikt gedaan nam slikte',
+      vastleggen leg boek sla opslaan streep aanvinken bijhouden houd hou
+      invullen vastgelegd bevestig afstrepen optellen`,
+    drank: `
+      gedronken dronk opgedronken gehad genomen drink-nu
+      (glas|glazen|glaasje)-water-op achterover-geslagen binnen weggedronken
+      weggewerkt`,
+    took: 'ingenomen geslikt gedaan nam slikte check',
     finished: 'leeggedronken',
     start: `
       start starten opstarten begin beginnen open laten-we tijd
-      klaar-(om|voor) we-gaan`,
-    setting: 'na tijdens met',
-    link: "de het mijn m'n mn van deze",
+      klaar-(om|voor) we-gaan
+      zet-(de|mijn)-(trainingstimer|workouttimer|training|workout)(|-timer)-aan
+      aanzetten aan-de-slag activeer lanceer aan-de-gang kom-op ga-nu openen
+      activeren aan-het-werk`,
+    now: 'nu meteen',
+    preposition: 'na tijdens',
+    circumstance: `
+      vanavond op-(kantoor|het-werk|mijn-werk) in-de-(auto|sportschool) thuis
+      onderweg`,
+    with: 'met',
+    link: "de het mijn m'n mn van deze nog",
     filler: `
-      ik we me mij heb hebben ben net zojuist zonet al nu nog ook even maar
-      eens weer alle alles allemaal als dat er toe aan af op in bij voor om te
-      wil kunnen willen gaan vanmorgen vanochtend vanmiddag vanavond ontbijt
-      lunch avondeten eten volgende timer logboek dagboek totaal app doe doen
-      laat`,
+      ik we me mij heb hebben ben net zojuist zonet al ook even maar eens weer
+      alle alles allemaal als dat er toe aan af op in bij voor om te wil
+      kunnen willen gaan vanmorgen vanochtend vanmiddag ontbijt lunch
+      avondeten eten volgende timer logboek dagboek totaal app doe doen laat
+      zet zetten je hoor trouwens eindelijk netjes daarnet zo-net nieuwe
+      geplande ochtend middag avond stopwatch vast misschien snel opnieuw
+      onlangs daarstraks keurig braaf zoals-altijd lunchpauze teller schema
+      programma routine ons onze dosis inname`,
     article: 'een n',
     and: 'en ën',
+    each: 'elk',
     point: 'komma',
   },
   numbers: {
     0: 'nul',
     0.25: 'kwart',
     0.5: 'half halve helft',
+    0.75: 'driekwart',
     1: 'één',
     1.5: 'anderhal(f|ve)',
     2: 'twee',
@@ -103,7 +132,9 @@ export const nl: PhraseTable = {
     1000: 'liter(|s)',
   },
   containers: {
-    250: 'glas glazen glaasje(|s) beker(|s|tje) kop(|pen|je|jes) mok',
+    250: `
+      glas glazen glaasje(|s) beker(|s|tje) kop(|pen|je|jes) mok
+      (glas|glazen|glaasje)-water-op`,
     500: 'fles(|sen|je|jes) bidon(|s)',
   },
 };

@@ -10,18 +10,21 @@ export const pl: PhraseTable = {
   words: {
     refusal: `
       nie nigdy bez jutro wczoraj później oprócz wyjątkiem poza muszę będę
-      sobą`,
+      sobą dziennie codziennie witaminy-(z|d|c|b|a) pogod* godzina`,
     question: `
       czy ile jak jak(i|a|ie) co kiedy gdzie pokaż pokazać powiedz podaj
-      sprawdź wyświetl`,
-    opener: '',
+      sprawdź wyświetl daj`,
     greeting: 'hej cześć no dobra okej więc tak dzięki dziękuję dzień-dobry',
-    request: 'proszę poproszę (|czy-)(możesz|mógłbyś|mogłabyś|możemy)',
+    request: `
+      proszę poproszę (|czy-)(możesz|mógłbyś|mogłabyś|możemy)
+      (zapiszesz|oznaczysz|zanotujesz|wpiszesz|dodasz|włączysz|odpalisz)`,
     water: 'wod(a|y|ę|zie) wodą nawodnieni(e|a)',
     waterDetail: `
       trochę kolejn* około jakieś mniej-więcej duż(a|ą|e|y|ej|ych)
       mał(a|ą|e|y|ej) cał(a|ą|y) pełn(a|ą|e) zimn* ciepł* mineraln*
-      (|nie)gazowan* czyst* z-kranu`,
+      (|nie)gazowan* czyst* z-kranu z-(cytryną|lodem) przegotowan* filtrowan*
+      letni* dodatkow* zwykł* spoży(cie|cia) dokładnie mał(ych|ego) duż(ego)
+      całe całej pełny gorąc* źródlan* śwież* chłodn* jakąś`,
     supplements: `
       suplement(|y|ów|ami|ację|acja) suple witamin(y|ki) witamin tabletki
       tabletek kapsułki pigułki`,
@@ -31,34 +34,52 @@ export const pl: PhraseTable = {
       workout kolejny-trening`,
     summary: `
       podsum(uj|owanie|ować|owania) postęp(|y|ów) raport bilans status
-      statystyki przegląd`,
+      statystyki przegląd streść streszczenie zestawienie stan sytuacja`,
     progress: `
       idzie poszło radzę zostało brakuje cel(|u) wygląda mija stoję
-      wystarczająco wynik(|i)`,
-    today: 'dziś dzisiaj dzisiejsz* dzień dnia dzienn* codzienne',
-    add: 'doda(j|ć|jcie) dolicz(|yć) dorzuć plus',
+      wystarczająco wynik(|i) minął wypadam osiągn*`,
+    today: `
+      dziś dzisiaj dzisiejsz* dzień dnia dzienn* codzienne do-tej-pory dotąd`,
+    add: 'doda(j|ć|jcie) dolicz(|yć) dorzuć plus do-bilansu wrzuć dodasz',
     record: `
-      (za|w|do)pis(z|ać) (za|od)not(uj|ować) zarejestr(uj|ować)
-      (o|za|od)znacz(|yć) odhacz(|yć) zaloguj wprowadź potwierd(ź|zam)`,
-    drank: '(|wy|na|do)pił(em|am) wypi(te|ta|tą|tej|ty|cie|to)',
+      (za|w|do)pis(z|ać) (za|od)not(uj|ować) zarejestr(uj|ować) odhacz(|yć)
+      zaloguj wprowadź potwierd(ź|zam) zalicz odfajkuj wbij zapiszesz
+      oznaczysz zanotujesz wpiszesz wprowadzić (o|za)znacz(|yć)`,
+    drank: `
+      (|wy|na|do)pił(em|am) wypi(te|ta|tą|tej|ty|cie|to) wychylił(em|am)
+      spożył(em|am)`,
     took: `
       (wzią|przyją|łykną|połkną)łem (wzię|przyję|łyknę|połknę)(łam|te|cie)
-      zaży(łem|łam|te|cie) brał(em|am) zaliczone zrobione`,
+      zaży(łem|łam|te|cie) brał(em|am) zaliczone zrobione zjadł(em|am) gotowe
+      odhaczone ogarnięte połknię(te|cie) łyknięte przyjmował(em|am)
+      przyjęt(o|ych) zażyt(o|ych) wzięto`,
     finished: 'skończył(em|am) opróżnił(em|am)',
     start: `
       (rozpocz|zacz)(nij|nijmy|ąć|ynam|ynamy|ynajmy|ynaj) start(|uj|ujemy)
       wystartuj włącz(|yć) uruchom(|ić) odpal(|aj|ić) otwórz czas pora
-      gotow(y|a) (|po)ćwiczmy ćwiczymy trenujemy (|po)trenujmy zróbmy`,
-    setting: 'po przed podczas przy o z ze',
-    link: 'mój moj(a|e|ą|ego|ej) moich swoj(e|ą) swój',
+      gotow(y|a) (|po)ćwiczmy ćwiczymy trenujemy (|po)trenujmy zróbmy lecimy
+      jedziemy ruszamy bierzmy-się do-dzieła rozpoczęcie uruchamiam odpalamy
+      odpalam chodźmy idziemy idę chodź aktywuj wystartować ruszajmy
+      zabierajmy-się włączysz odpalisz`,
+    now: 'teraz',
+    preposition: 'po przed podczas przy o',
+    circumstance: `
+      (dziś|dzisiaj)-wieczorem w-(pracy|domu|biurze|aucie)
+      na-(siłowni|czczo|spacerze)`,
+    with: 'z ze',
+    link: 'mój moj(a|e|ą|ego|ej) moich swoj(e|ą) swój jeszcze',
     filler: `
-      ja mi mnie się sobie już właśnie teraz jeszcze też również
-      wszystk(ie|o|ich) jako że to do na w za dla chcę chciał(|a)bym jestem są
-      zostały rano rana porann* wieczor* południu śniadani(a|e|u) obiad(|u)
-      obiedzie kolacji chwilą dziennik* aplikacji stoper minutnik timer
-      licznik następn* diety dawk(ę|i)`,
-    article: '',
+      ja mi mnie się sobie już właśnie też również wszystk(ie|o|ich) jako że
+      to do na w za dla chcę chciał(|a)bym jestem są zostały rano rana porann*
+      wieczor* południu śniadani(a|e|u) obiad(|u) obiedzie kolacji chwilą
+      dziennik* aplikacji stoper minutnik timer licznik następn* diety
+      dawk(ę|i) swoich przed-chwilą dopiero-co wreszcie w-końcu nowy
+      zaplanowan* komplet mam był(y|a) czasomierz odliczanie plan program
+      pomóż zestaw znowu znów ponownie niedawno chwilę-temu przed-momentem
+      szybko jak-zwykle przy-okazji południe przedpołudni(e|u) historii
+      rejestru sumy konta nasz dzienniczka tę ten te swojego`,
     and: 'i oraz',
+    each: 'każd(a|y)',
     point: 'przecinek',
   },
   numbers: {

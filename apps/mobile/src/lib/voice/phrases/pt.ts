@@ -11,58 +11,84 @@ export const pt: PhraseTable = {
     refusal: `
       não nunca nem sem amanhã ontem exceto exceção menos tenho-(que|de) vou
       às-(duas|três|quatro|cinco|seis|sete|oito|nove|dez) uns-copos
-      umas-garrafas que-dia`,
+      umas-garrafas que-dia às por-dia todo-dia vitaminas-(a|e) mais-tarde
+      tempo-hoje previsão que-horas inici(a|ar)-sessão`,
     question: `
       quant(o|a|os|as) qual quais quando onde o-que será
       como-(está|estão|estou|tá|tô|vai|foi|anda|ando|é|eu|me) mostr(a|e|ar)
       diz diga dizer fala dá dê dar ver saber se`,
-    opener: 'como',
+    opener: 'como para',
     greeting: 'oi olá ei bom então pronto sim obrigad(o|a) bom-dia',
     request: `
       por-favor (se-faz|faz)-favor por-gentileza pode(|s|ria|rias|mos) podia
-      consegue(|s) dá-(para|pra)`,
+      consegue(|s) dá-(para|pra) será-que-(|você-)(pode|podes|poderia|dá)`,
     water: 'água aguinha hidratação dágua',
     waterDetail: `
       outr(o|a|os|as) mais pouco pouquinho uns umas cerca aproximadamente
       mais-ou-menos grande(|s) pequen(o|a) chei(o|a|os) inteir(o|a) gelada
       fria fresca morna natural mineral filtrada (com|sem)-gás torneira
-      consumo ingestão cada`,
+      consumo ingestão com-(limão|gelo) pura geladinha quente extra médi(o|a)
+      tipo bons boa(|s) belo pequen(os|as) cheias inteir(os|as) exatamente
+      em-torno por-volta potável normal`,
     supplements: `
-      suplemento(|s) suplementação vitaminas comprimidos cápsulas pílulas`,
+      suplemento(|s) suplementação vitaminas comprimidos cápsulas pílulas
+      (suplementos|vitaminas)-(ok|em-dia) remédios`,
     workout: `
       treino treinamento treinar exercício(|s) exercitar malhar malhação
-      sessão workout`,
+      sessão workout ginástica atividade-física`,
     summary: `
       resum(o|e|a|ir) progresso balanço relatório status panorama estatísticas
-      situação como-(|eu-)(estou|tô|vou|fui)`,
-    progress: 'indo correr saindo falta(|m) meta objetivo suficiente',
+      situação como-(|eu-)(estou|tô|vou|fui) visão-geral desempenho resultados
+      apanhado evolução andamento me-atualiza resuminho`,
+    progress: `
+      indo correr saindo falta(|m) meta objetivo suficiente bati atingi fiz`,
     today: 'hoje dia diári(o|a|os|as)',
     add: `
       (adicion|acrescent|som|junt|bot)(a|e|ar) coloc(a|ar) coloque põe ponha
       inclu(i|a|ir)`,
     record: `
       (registr|regist|anot|apont|salv|confirm)(a|e|ar) marc(a|ar) marque
-      lanç(a|ar) contabiliza`,
+      lanç(a|ar) contabiliza d(á|ar)-baixa-n(os|as) guard(a|e|ar) insere
+      insira inserir cont(a|e) lance assinal(a|e|ar) comput(a|e) marcad(os|as)
+      deixa-(anotado|registrado) escrev(e|a) contabiliz(e|ar) dá-(|um-)check
+      checa tica`,
     drank: `
       bebi tomei tomad(o|a|os|as) bebido
       (acabei|acabo|terminei)-de-(beber|tomar) (estou|tô)-(bebendo|tomando)
-      consumi ingeri`,
-    took: 'feit(o|os|as) concluíd(o|os|as)',
-    finished: 'terminei',
+      consumi ingeri virei mandei engoli ingerid(o|os|as) acabei-de-virar
+      acabei-(agora|mesmo)-de-(beber|tomar) mandei-(para|pra)-dentro`,
+    took: `
+      feit(o|os|as) concluíd(o|os|as) (suplementos|vitaminas)-(ok|em-dia)`,
+    finished: 'terminei esvaziei matei acabei',
     start: `
       começ(a|ar|o|amos) comece inici(a|e|ar) abr(e|a|ir) arranca(|r)
-      ativ(a|e|ar) lig(a|ar|ue) bora vamos hora pront(o|a)-(para|pra|pro)`,
-    setting: 'depois antes durante após com',
+      ativ(a|e|ar) lig(a|ar|ue) bora vamos hora pront(o|a)-(para|pra|pro)
+      d(á|ê|ar)-(início|play|start) partiu começando iniciando solta dispara
+      aciona põe-a-contar vamo inici(a|ar)-sessão-de a-contar comecemos
+      arranque dispare acione preparad(o|a) lança-o manda-ver`,
+    now: 'agora',
+    preposition: 'depois antes durante após',
+    circumstance: `
+      (à|esta|essa)-noite n(a|o)-(academia|ginásio|trabalho|escritório|carro)
+      em-casa em-jejum ao-acordar`,
+    with: 'com',
     link: 'o a os as meu(|s) minha(|s) de d do da dos das este esta desta',
     filler: `
-      eu me mim já agora agorinha mesmo aí aqui lá também tudo todo(|s)
-      toda(|s) que ao no na em para pra pro por pel(o|a) quero queria gostaria
-      preciso estou tô está estão foram manhã cedo tarde noite café-da-manhã
-      pequeno-almoço almoço jantar há-pouco registro registo total app
-      cronômetro cronómetro temporizador timer próxim(o|a) fazer rotina
-      alimentares doses até`,
+      eu me mim já agorinha mesmo aí aqui lá também tudo todo(|s) toda(|s) que
+      ao no na em pra pro por pel(o|a) quero queria gostaria preciso estou tô
+      está estão foram manhã cedo tarde noite café-da-manhã pequeno-almoço
+      almoço jantar há-pouco registro registo total app cronômetro cronómetro
+      temporizador timer próxim(o|a) fazer rotina alimentares doses até você
+      tá na-(|minha-)conta que-eu pouco-tempo há-bocado aplicativo aplicação
+      nov(o|a) certinho direitinho programad(o|os) pendentes habituais plano
+      contador relógio esse essa gente né aliás finalmente rapidinho
+      físic(o|a) a-toma faz faça deixa no-total põe-o-(cronómetro|cronômetro)
+      a-propósito de-novo outra-vez novamente faz-pouco recentemente
+      rapidamente lanche meio-dia matina(l|is) noturn(o|os) físicos programa
+      histórico controle contagem acompanhamento ajuda estamos sendo são`,
     article: 'um uma',
     and: 'e',
+    each: 'cada',
     point: 'vírgula ponto',
   },
   numbers: {
@@ -111,10 +137,10 @@ export const pt: PhraseTable = {
     10: 'centilitro(|s)',
     29.57: 'onça(|s)',
     100: 'decilitro(|s)',
-    1000: 'litro(|s)',
+    1000: 'litro(|s) litrinho',
   },
   containers: {
     250: 'cop(o|os|inho|inhos|ão) xícara(|s) caneca(|s) chávena(|s)',
-    500: 'garraf(a|as|inha|inhas)',
+    500: 'garraf(a|as|inha|inhas) squeeze',
   },
 };

@@ -10,7 +10,8 @@ export const sv: PhraseTable = {
   words: {
     refusal: `
       inte ej ingen inget inga aldrig utan imorgon i-morgon igår i-går senare
-      ska måste utom förutom med-mig tog-(med|av) tagit-med`,
+      ska måste utom förutom med-mig tog-(med|av) tagit-med (om|per)-dag(|en)
+      varje-dag (dra|ta)-av (d|c|b|a|e)-vitaminer väd(er|ret) klockan`,
     question: `
       hur vad var när vilk(en|et|a) om visa berätta ge se veta har-du`,
     opener: 'har-jag är (drack|tog)-jag',
@@ -23,39 +24,59 @@ export const sv: PhraseTable = {
       vattenlogg(|en)`,
     waterDetail: `
       lite mer extra ytterligare ungefär cirka ca typ runt stor(|t|a)
-      lite(t|n) små hel(|t|a) full(|t) kallt varmt ljummet kolsyrat vanligt`,
+      lite(t|n) små hel(|t|a) full(|t) kallt varmt ljummet kolsyrat vanligt
+      med-citron rejält nästan omkring drygt rent ännu exakt iskallt filtrerat
+      friskt bubbligt`,
     supplements: `
       (|kost)tillskott(|en|et) vitaminer(|na) tabletter(|na) piller pillren
-      kapslar(|na)`,
+      kapslar(|na) (morgon|kvälls)(vitaminer|tillskott)(|na|en)
+      vitamintabletter(|na)`,
     workout: `
       träning(|en) träna (|tränings)pass(|et) workout(|en) övningar(|na)
-      träningstimer(|n) träningsprogram(|met)`,
+      träningstimer(|n) träningsprogram(|met) sätt-på-träningstimern tränar-vi
+      tränar träningsklockan morgonpass(|et) motion(|era) övning(|en)
+      träningsrutin(|en) träningssession(|en) gympa(|n) motionspass(|et)`,
     summary: `
       (|dags)(sammanfattning|översikt|rapport|status)(|en) sammanfatta
-      summer(a|ing) framsteg överblick statistik lägesrapport ligger-jag`,
+      summer(a|ing) framsteg överblick statistik lägesrapport ligger-jag
+      uppdatering resultat sammanställning genomgång`,
     progress: `
-      går gått gick ser ut kvar mål(|et) vattenmål(|et) tillräckligt hittills
-      läget`,
-    today: 'idag dag dagen dagens dagliga',
-    add: 'lägg(|a) addera plus sätt(|a)',
+      går gått gick ser ut kvar mål(|et) vattenmål(|et) tillräckligt läget
+      nått klarar`,
+    today: 'idag dag dagen dagens dagliga hittills',
+    add: 'lägg(|a) addera plus',
     record: `
       logga registrera notera anteckna skriv(|a) markera bocka checka kryssa
-      pricka spara för-in`,
+      pricka spara för-in bokför fyll-i räkna bekräfta stryk-av registrerat`,
     drank: `
-      drack druckit drack-jag tog tagit tog-jag svalt svepte (fått|fick)-i-mig`,
-    took: 'tagna tagen taget intagna klar(a|t) avklarade',
+      drack druckit drack-jag tog tagit tog-jag svalt svepte (fått|fick)-i-mig
+      hällde-i-mig klunkade dricker-(|just-)nu`,
+    took: `
+      tagna tagen taget intagna klar(a|t) avklarade ätit åt-mina klar-med
+      avbockade fixade svalde`,
     finished: 'tömde tömt',
     start: `
-      start starta(|r) börja(|r) påbörja kör(|a) igång öppna dags redo låt-oss`,
-    setting: 'efter före innan under med vid',
-    link: 'min mitt mina den det de av på',
+      start starta(|r) börja(|r) påbörja kör(|a) igång öppna dags redo låt-oss
+      sätt(|a|er)-igång sätt-på-träningstimern tränar-vi aktivera kickar-igång
+      inled börjar-vi startar-vi kör-vi slå-på`,
+    now: 'nu',
+    preposition: 'efter före innan under vid',
+    circumstance: 'ikväll i-kväll på-(jobbet|gymmet|kontoret) hemma i-bilen',
+    with: 'med',
+    link: 'min mitt mina den det de av på till',
     filler: `
-      jag vi mig har precis just nyss nu redan också även alla allt som att
-      till i in upp ner för åt vill vilja kunna gärna morse imorse ikväll
-      kväll morgonens kvällens eftermiddag förmiddag frukost(|en) lunch(|en)
-      middag(|en) maten nästa timer(|n) logg(|en) appen dra då`,
+      jag vi mig har precis just nyss redan också även alla allt som att i in
+      upp ner för åt vill vilja kunna gärna morse imorse kväll morgonens
+      kvällens eftermiddag förmiddag frukost(|en) lunch(|en) middag(|en) maten
+      nästa timer(|n) logg(|en) appen dra då du ju väl förresten äntligen
+      alldeles nyligen tidigare dagbok(|en) ny(|tt|a) planerade vanliga
+      samtliga morgon(|en) kvällen tidtagning(|en) för-en-stund-sedan ned oss
+      skulle-(|gärna-)vilja igen alltså faktiskt ordentligt som-vanligt
+      mellanmål(|et) räknaren programmet rutin(|en) dos(|en) intag(|et)
+      hjälp(|a) vår(|t) förmiddagen eftermiddagen stoppuret`,
     article: 'en ett',
     and: 'och',
+    each: 'vardera var-och-en à',
     point: 'komma',
   },
   numbers: {

@@ -10,58 +10,82 @@ export const tr: PhraseTable = {
   words: {
     refusal: `
       değil yok hayır yarın dün hariç dışında lazım gerek satın daha-sonra
-      saat`,
+      günde her-gün hava saat-kaç`,
     question: `
       mi mu mü miyim muyum müyüm miydim ne neler nedir kaç nasıl nasılım
-      nerede(|yim) hangi göster* söyle* ver verir anlat oku`,
-    opener: '',
+      nerede(|yim) hangi göster* söyle* ver verir anlat oku bilmek öğrenmek`,
     greeting: 'selam merhaba tamam evet şey peki teşekkürler günaydın',
     request: `
       lütfen
       (ekler|ekleyebilir|kaydeder|kaydedebilir|yazar|yazabilir|girer|girebilir|işaretler|işaretleyebilir|başlatır|başlatabilir)-misin(|iz)
-      başlayabilir-miyiz rica-etsem`,
+      başlayabilir-miyiz rica-etsem
+      (ekler|kaydeder|yazar|işaretler|başlatır)misin açar-mısın(|ız)
+      başlayalım-mı`,
     water: 'su suyu(|m|mu|ma) suya',
     waterDetail: `
       biraz daha yaklaşık kadar büyük küçük koca dolu dolusu tam soğuk ılık
-      sıcak sade tane tüketim* tüketimime`,
+      sıcak sade tane tüketim* tüketimime buz-gibi buzlu limonlu kocaman
+      aşağı-yukarı civarı(|nda) tahminen ekstra fazladan adet`,
     supplements: `
       takviye(|mi|yi|ler|leri|lerim|lerimi|lerimin|lerin)
       (vitamin|tablet|kapsül|suplement|supplement)(ler|leri|lerim|lerimi|lerimin)
-      hap(lar|ları|larım|larımı) ilaçlarımı`,
+      hap(lar|ları|larım|larımı) ilaçlarımı (hap|ilaç)larımın
+      (takviye|vitamin)ler(|im)-tamam takviye-gıdalarımı
+      (takviye|vitamin|tablet|kapsül)lerini(|n) haplarını`,
     workout: `
       (antrenman|antreman|idman)(|ı|a|ım|ımı|ıma|ını)
-      egzersiz(|i|e|imi|ime|ini|leri|lere) spor(|u|a|umu)`,
-    summary: 'özet* rapor* durum* durumdayım ilerleme* istatistik* gidiyorum',
-    progress: 'gidiyor geçiyor geçti kaldı hedef* yeterince yeterli yaptım',
+      egzersiz(|i|e|imi|ime|ini|leri|lere) spor(|u|a|umu)
+      (hadi|haydi)-(antrenmana|spora|egzersize) egzersizlerim(i|e) workout(|u)`,
+    summary: `
+      özet* rapor* durum* durumdayım ilerleme* istatistik* gidiyorum
+      değerlendir* gidişat* ne-alemde(|yim) sonuçlar*`,
+    progress: `
+      gidiyor geçiyor geçti kaldı hedef* yeterince yeterli yaptım ulaştım`,
     today: `
       bugün bugünkü bugünün bugünü bugünlük bugüne gün günüm günümü günümün
-      günün günlük`,
+      günün günlük şu-ana-kadar şimdiye-kadar`,
     add: `
       ekle(|yin|yiver|sene|yelim|mek) (ekler|ekleyebilir)-misin(|iz) artı`,
     record: `
       kaydet(|mek|sene) kayded(in|elim) yaz(|ın|sana) gir(|in)
       işaretle(|yin|mek|sene) işle not-(et|al) kayıt-et
-      (kaydeder|kaydedebilir|yazar|yazabilir|girer|girebilir|işaretler|işaretleyebilir)-misin(|iz)`,
+      (kaydeder|kaydedebilir|yazar|yazabilir|girer|girebilir|işaretler|işaretleyebilir)-misin(|iz)
+      geç kaydı girişi not-düş (ekler|kaydeder|yazar|işaretler)misin ilave-et
+      tikle`,
     drank: 'içtim içildi içtiğim(|i) tükettim içmiştim',
     took: `
-      aldım alındı aldığımı alınmış yuttum kullandım tamamlandı tamamdır`,
+      aldım alındı aldığımı alınmış yuttum kullandım tamamlandı tamamdır
+      (takviye|vitamin)ler(|im)-tamam almış-olarak aldık tamamladım`,
     finished: 'bitirdim',
     start: `
       başla(|t|tın|talım|tsana|tmak|yalım|mak|sın|yın) başlıyor(um|uz)
       (başlatır|başlatabilir)-misin(|iz) başlayabilir-miyiz aç çalıştır
-      yapalım zamanı vakti hazırım geçelim`,
-    setting: '',
+      yapalım zamanı vakti hazırım geçelim başlatırmısın açar-mısın(|ız)
+      başlayalım-mı başlatıyorum başlayabiliriz
+      (hadi|haydi)-(antrenmana|spora|egzersize) başlatıver başlatsın
+      etkinleştir`,
+    now: 'şimdi hemen',
+    preposition: 'saat',
+    postposition: 'sonra önce sırasında',
+    circumstance: `
+      bu-akşam ofiste işte evde salonda sporda arabada aç-karnına suyla
+      uyanınca kalkınca`,
+    with: 'ile',
     link: 'benim bu',
     filler: `
-      ben bana az-önce biraz-önce demin şimdi şu-an hemen yeni zaten artık de
-      da tüm bütün hepsini tümünü olarak diye için hadi haydi istiyorum
-      sabah(|ki) öğle(|n) akşam(|ki) kahvaltıda yemekte yemeğinde yemekle
-      (yemekten|kahvaltıdan|spordan|antrenmandan|yürüyüşten|öğleden)-(sonra|önce)
-      günlüğ(e|üme) kaydıma listeme sayacı(|nı) zamanlayıcı(|yı|sını)
-      kronometre(|yi|sini) sıradaki sonraki bir-sonraki gıda besin seansı(|nı)
-      programı(|nı) yapmaya`,
+      ben bana az-önce biraz-önce demin şu-an zaten artık de da tüm bütün
+      hepsini tümünü olarak diye için hadi haydi istiyorum sabah(|ki) öğle(|n)
+      akşam(|ki) kahvaltıda yemekte yemeğinde yemekle günlüğ(e|üme) kaydıma
+      sayacı(|nı) zamanlayıcı(|yı|sını) kronometre(|yi|sini) sıradaki sonraki
+      bir-sonraki gıda besin seansı(|nı) programı(|nı) yapmaya yeni-bir
+      daha-yeni sonunda çoktan bile ki kahvaltıyla öğlen-yemeğinde uygulamaya
+      kayda kayıtlara toplam(a|ıma) takibime planlanan bugünki ya yapmak yine
+      tekrar gene bu-arada her-zamanki-gibi biraz-evvel az-evvel hızlıca
+      programımı rutinimi seansımı seansına dozu(|nu|mu) dozlarımı geçmişime
+      sayaca kaydına takibine bakalım bizim tamamını kahvaltı yemek`,
     article: 'bir bi',
     and: 've buçuk',
+    each: 'her-biri',
     point: 'virgül nokta',
   },
   numbers: {
@@ -96,7 +120,7 @@ export const tr: PhraseTable = {
     1000: 'litre(|lik)',
   },
   containers: {
-    250: 'bardak(|lık) bardağı kupa fincan',
+    250: 'bardak(|lık) bardağı kupa fincan su-bardağı',
     500: 'şişe(|si|lik) matara',
   },
 };

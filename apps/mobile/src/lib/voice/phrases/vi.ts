@@ -12,46 +12,67 @@ export const vi: PhraseTable = {
       đừng chẳng sẽ sắp định mai hôm-qua tối-qua nhắc cần phải nên trừ quên
       mua xóa hủy dừng (chưa|không|muốn|hãy|đi|nhớ)-uống không-(ghi|thêm|tập)
       vitamin-(a|e) (anh|em|chị|cô|bạn)-ấy lát-nữa (đã|vừa)-hết nước-(đi|ngọt)
-      bạn-(đã|vừa|uống) cho-(tôi|mình|em)-(một|xin)`,
+      bạn-(đã|vừa|uống) cho-(tôi|mình|em)-(một|xin)
+      (em|anh|chị|bạn)-(tôi|mình|tớ)
+      (vitamin|bổ-sung|thuốc|chức-năng|thuốc-bổ)-đi mỗi-ngày một-ngày
+      hằng-ngày dùng-hết-vitamin tối-nay thời-tiết mấy-giờ đã-dùng-hết-vitamin`,
     question: `
       chưa không bao-nhiêu mấy thế-nào ra-sao sao gì đâu nào à hả nhỉ xem biết
       hiển-thị`,
-    opener: '',
     greeting: 'này ơi ừ vâng chào xin-chào cảm-ơn',
-    request: 'hãy vui-lòng làm-ơn xin giúp giùm dùm hộ có-thể được-không',
+    request: `
+      hãy vui-lòng làm-ơn xin giúp giùm dùm hộ có-thể được-không
+      (giúp|giùm|hộ|cho)-(tôi|mình|em)-không được-chứ`,
     water: 'nước nước-nữa nước-uống nước-(lọc|khoáng|suối)(|-nữa)',
     waterDetail: `
-      khoảng tầm chừng chút ít lớn to nhỏ đầy lạnh ấm mát trắng lượng mỗi loại`,
+      khoảng tầm chừng chút ít lớn to nhỏ đầy lạnh ấm mát trắng lượng đun-sôi
+      nguội cỡ đúng tinh-khiết nóng bự`,
     supplements: `
       (|thực-phẩm-|thuốc-|viên-|chất-|viên-uống-)bổ-sung thực-phẩm-chức-năng
-      thuốc-bổ vitamin thuốc tpcn`,
+      thuốc-bổ vitamin thuốc tpcn (bổ-sung|vitamin|chức-năng|thuốc-bổ)-xong
+      supplement(|s) thực-phẩm-(bổ-sung|chức-năng)-xong`,
     workout: `
       tập (bài|buổi|luyện)-tập tập-luyện thể-dục workout
-      tập-(|luyện-|thể-dục-)(thôi|nào) vào-(|bài-|buổi-)tập`,
+      tập-(|luyện-|thể-dục-)(thôi|nào) vào-(|bài-|buổi-)tập bài-thể-dục
+      thể-thao vận-động`,
     summary: `
       tóm-tắt tổng-(kết|quan|hợp) báo-cáo tiến-(độ|trình|triển) tình-hình
       thống-kê kết-quả`,
-    progress: 'mục-tiêu còn thiếu đủ làm',
-    today: 'hôm-nay ngày nay',
+    progress: 'mục-tiêu còn thiếu đủ làm đạt đến-đâu ổn như',
+    today: `
+      hôm-nay ngày nay (|từ-sáng-)đến-bây-giờ từ-sáng-(đến|tới)-giờ
+      hôm-nay-nào`,
     add: 'thêm cộng',
     record: `
-      ghi ghi-(nhận|chú|chép) lưu nhập đánh-dấu tích cập-nhật xác-nhận log`,
+      ghi ghi-(nhận|chú|chép) lưu nhập đánh-dấu tích cập-nhật xác-nhận log
+      note điền check tick`,
     drank: 'uống uống-đủ',
-    took: '(đã|vừa|mới)-dùng dùng-(xong|rồi) hoàn-thành',
-    finished: '',
+    took: `
+      (đã|vừa|mới)-dùng dùng-(xong|rồi) hoàn-thành
+      (bổ-sung|vitamin|chức-năng|thuốc-bổ)-xong
+      thực-phẩm-(bổ-sung|chức-năng)-xong`,
+    finished: 'cạn',
     start: `
-      bắt-đầu khởi-động mở bật chạy (đến|tới)-giờ sẵn-sàng
-      tập-(|luyện-|thể-dục-)(thôi|nào) vào-(|bài-|buổi-)tập`,
-    setting: 'lúc',
-    link: 'của các những',
+      bắt-đầu khởi-động mở bật (đến|tới)-giờ sẵn-sàng
+      tập-(|luyện-|thể-dục-)(thôi|nào) vào-(|bài-|buổi-)tập bắt-đầu-nào
+      bấm-giờ`,
+    now: 'ngay-bây-giờ',
+    preposition: 'lúc sau-khi trước-khi trong-khi',
+    circumstance: `
+      (sau|trước)-(bữa|khi-ăn|khi-tập|buổi-tập|khi-chạy-bộ|khi-đi-bộ|khi-ngủ-dậy|khi-thức-dậy|khi-đi-ngủ)
+      ở-(công-ty|nhà|văn-phòng|phòng-gym)`,
+    with: 'cùng',
+    link: 'của các những loại',
     filler: `
       tôi mình em anh chị tớ tui bạn đã vừa mới rồi xong hết được lại là rằng
-      cho vào với nhé nha ạ đi thôi luôn ngay bây-giờ nãy hồi tất-cả toàn-bộ
-      đầy-đủ muốn buổi sáng trưa chiều tối bữa
-      sau-(bữa|khi-ăn|khi-tập|buổi-tập) trong nhật-ký (hẹn|bấm|đếm|tính)-giờ
-      đồng-hồ bộ tiếp-theo cùng`,
-    article: '',
-    and: 'và rưỡi lẻ linh',
+      cho vào nhé nha ạ đi thôi luôn ngay bây-giờ nãy hồi tất-cả toàn-bộ
+      đầy-đủ muốn buổi sáng trưa chiều tối bữa trong nhật-ký
+      (hẹn|bấm|đếm|tính)-giờ đồng-hồ bộ tiếp-theo chúng-(ta|mình) ta đây đó nè
+      nhá á ban-nãy lúc-nãy ứng-dụng sổ hôm nhanh kế-tiếp chương-trình cả việc
+      vô nhân-tiện như-thường-lệ lần-nữa vừa-rồi xíu liều lịch-sử theo-dõi thì
+      cũng hen nghen đấy kìa cái phần phiên lên xuống`,
+    and: 'và rưỡi lẻ linh với',
+    each: 'mỗi',
     point: 'phẩy chấm không-(phẩy|chấm)',
   },
   numbers: {
@@ -61,10 +82,10 @@ export const vi: PhraseTable = {
     2: 'hai',
     3: 'ba',
     4: 'bốn tư',
-    5: 'năm lăm',
+    5: 'năm lăm lam',
     6: 'sáu',
     7: 'bảy',
-    8: 'tám',
+    8: 'tám tam',
     9: 'chín',
     10: 'mười mươi',
     100: 'trăm',
@@ -84,7 +105,7 @@ export const vi: PhraseTable = {
     10: 'xentilít centilít',
     29.57: 'ounce ao-xơ',
     100: 'đềxilít',
-    1000: 'lít',
+    1000: 'lít lít-nữa',
   },
   containers: {
     250: '(ly|li|cốc)(|-nữa) tách',
