@@ -108,6 +108,7 @@ describe('a sentence that is no command', () => {
     ['an unnamed drink', "j'ai bu un verre", 'fr'],
     ['another person', 'Anna drank a glass of water', 'en'],
     ['an unnamed person', 'vypila sklenici vody', 'cs'],
+    ['a shopping list', 'schreib Wasser auf die Liste', 'de'],
     ['gardening', 'water the plants', 'en'],
     ['cooking', 'add 500 ml of water to the soup', 'en'],
     ['filling a bottle', "mets de l'eau dans la bouteille", 'fr'],

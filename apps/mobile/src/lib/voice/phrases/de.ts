@@ -96,12 +96,12 @@ export const de: PhraseTable = {
       würde gern(|e) geht gehts (heute|am|den)-morgen morgens früh mittag(|s)
       vormittag nachmittag abend(|s) frühstück mittagessen abendessen essen
       nächste* timer stoppuhr protokoll tagebuch app mach(|e|en) einnahme du
-      übrigens endlich brav komplett neue* geplante* fällige* übliche* liste
-      tracker plan programm vorher zuvor dann wohl ruhig gleich-mal hier
-      bei-den eigentlich möglich kann fürs setz(|e|en) insgesamt eh sowieso
-      erst kürzlich zwar wirklich ordnungsgemäß pünktlich wie-immer
-      wie-geplant morgendliche* nachmittags vormittags eintrag verlauf zähler
-      dosis ration hilf worden allen`,
+      übrigens endlich brav komplett neue* geplante* fällige* übliche* tracker
+      plan programm vorher zuvor dann wohl ruhig gleich-mal hier bei-den
+      eigentlich möglich kann fürs setz(|e|en) insgesamt eh sowieso erst
+      kürzlich zwar wirklich ordnungsgemäß pünktlich wie-immer wie-geplant
+      morgendliche* nachmittags vormittags eintrag verlauf zähler dosis ration
+      hilf worden allen`,
     article: 'ein eine einen einem einer n ne nen',
     and: 'und einhalb',
     each: 'je jeweils à zu-je mit-je',
