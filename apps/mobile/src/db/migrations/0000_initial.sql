@@ -138,5 +138,6 @@ CREATE TABLE `workoutLogs` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`sessionId` text NOT NULL,
 	`completedAt` text NOT NULL,
+	`date` text NOT NULL,
 	`durationSec` integer NOT NULL
 );

@@ -5,5 +5,6 @@ export const workoutLogs = sqliteTable('workoutLogs', {
   id: rowId(),
   sessionId: text().notNull(),
   completedAt: text().notNull(),
+  date: text().notNull(),
   durationSec: integer().notNull(),
 });
