@@ -1,30 +1,35 @@
 import { expect, it } from 'vitest';
 import { workoutSessions } from './workouts';
 
-it('runs the warm-up, then each round with rests between exercises, then the cool-down', () => {
-  const { intervals } = workoutSessions[0];
+const firstSession = workoutSessions[0].intervals.map(
+  ({ kind, label, seconds }) => [kind, label.en, seconds],
+);
 
-  expect(
-    intervals.map(({ kind, label, seconds }) => [kind, label.en, seconds]),
-  ).toEqual([
+it('opens with the warm-up', () => {
+  expect(firstSession.slice(0, 3)).toEqual([
     ['warmUp', 'Easy march', 40],
     ['warmUp', 'Hip circles', 40],
     ['warmUp', 'Gentle twists', 40],
+  ]);
+});
+
+it('repeats the circuit with a rest between exercises and none after the last', () => {
+  const rest = ['rest', 'Rest', 20];
+  const round = [
     ['work', 'Half squats', 30],
-    ['rest', 'Rest', 20],
+    rest,
     ['work', 'Calf raises', 30],
-    ['rest', 'Rest', 20],
+    rest,
     ['work', 'Side leg lifts', 30],
-    ['rest', 'Rest', 20],
+    rest,
     ['work', 'Side steps', 30],
-    ['rest', 'Rest', 20],
-    ['work', 'Half squats', 30],
-    ['rest', 'Rest', 20],
-    ['work', 'Calf raises', 30],
-    ['rest', 'Rest', 20],
-    ['work', 'Side leg lifts', 30],
-    ['rest', 'Rest', 20],
-    ['work', 'Side steps', 30],
+  ];
+
+  expect(firstSession.slice(3, -3)).toEqual([...round, rest, ...round]);
+});
+
+it('closes with the cool-down', () => {
+  expect(firstSession.slice(-3)).toEqual([
     ['coolDown', 'Slow walk', 40],
     ['coolDown', 'Calf stretch', 40],
     ['coolDown', 'Side stretch', 40],
