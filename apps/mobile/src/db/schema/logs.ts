@@ -5,15 +5,14 @@ import {
   sqliteTable,
   text,
 } from 'drizzle-orm/sqlite-core';
+import { entryTypes } from '@/lib/logs/entry';
 import { rowId } from './columns';
 
 export const logEntries = sqliteTable(
   'logEntries',
   {
     id: rowId(),
-    type: text({
-      enum: ['symptom', 'glucose', 'sleep', 'water', 'win'],
-    }).notNull(),
+    type: text({ enum: entryTypes }).notNull(),
     at: text().notNull(),
     /** The local day and time of `at`, kept so that they stay put after a flight. */
     date: text().notNull(),

@@ -30,6 +30,7 @@ export const supplementDoses = sqliteTable(
       .notNull()
       .references(() => supplements.id, { onDelete: 'cascade' }),
     date: text().notNull(),
+    /** When it was ticked, which for a forgotten tick is after `date`. */
     takenAt: text().notNull(),
   },
   (table) => [

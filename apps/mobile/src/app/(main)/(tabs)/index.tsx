@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from '@/components/settings/settings-screen';
+export { TodayScreen as default } from '@/components/today/today-screen';

@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from '@/components/settings/settings-screen';
+export { TrackScreen as default } from '@/components/track/track-screen';

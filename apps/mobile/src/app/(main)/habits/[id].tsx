@@ -1,0 +1,1 @@
+export { HabitEditorScreen as default } from '@/components/habits/habit-editor-screen';

@@ -1,0 +1,1 @@
+export { EntryLogScreen as default } from '@/components/logs/entry-log-screen';

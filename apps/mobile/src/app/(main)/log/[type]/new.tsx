@@ -1,0 +1,1 @@
+export { EntryEditorScreen as default } from '@/components/logs/entry-editor-screen';

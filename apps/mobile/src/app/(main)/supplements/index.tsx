@@ -1,0 +1,1 @@
+export { SupplementsScreen as default } from '@/components/supplements/supplements-screen';

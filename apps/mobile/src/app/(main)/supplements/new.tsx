@@ -1,0 +1,1 @@
+export { SupplementEditorScreen as default } from '@/components/supplements/supplement-editor-screen';

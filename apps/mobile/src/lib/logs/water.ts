@@ -1,0 +1,12 @@
+import type { Range } from '../forms/field-rules';
+
+/** What one entry can hold, in ml. */
+export const waterRange: Range = { min: 50, max: 2000 };
+
+export const glassMl = 250;
+
+const mlPerFluidOunce = 29.5735;
+
+export function toFluidOunces(ml: number): number {
+  return ml / mlPerFluidOunce;
+}

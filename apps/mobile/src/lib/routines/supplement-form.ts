@@ -1,0 +1,100 @@
+import type { Language } from '@lovage/content';
+import {
+  nutrientKinds,
+  type Nutrient,
+  type NutrientKind,
+} from '@lovage/shared';
+import * as z from 'zod/mini';
+import type { FieldRules, Range } from '../forms/field-rules';
+import { toTypedNumber } from '../locale/typed-number';
+import type { SupplementValues } from './supplement';
+import { everyDay, weekdaysRule } from './weekdays';
+
+interface TypedNutrient {
+  name: string;
+  amount: string;
+  unit: string;
+  kind: NutrientKind;
+}
+
+export interface TypedSupplement extends Omit<SupplementValues, 'nutrients'> {
+  nutrients: TypedNutrient[];
+}
+
+const longest = { name: 80, dose: 60, nutrientName: 300, unit: 30 };
+
+/** Live cultures are counted in the billions. */
+const amountRange: Range = { min: 0, max: 1e13 };
+
+const newSupplement: SupplementValues = {
+  name: '',
+  dose: '',
+  days: everyDay,
+  time: '08:00',
+  nutrients: [],
+  photoUri: null,
+};
+
+export const blankNutrient: TypedNutrient = {
+  name: '',
+  amount: '',
+  unit: '',
+  kind: 'ingredient',
+};
+
+export function supplementSchema(
+  rules: FieldRules,
+  whenNoDay: string,
+): z.ZodMiniType<SupplementValues, TypedSupplement> {
+  return z.object({
+    name: rules.text(longest.name),
+    dose: z.pipe(
+      rules.optionalText(longest.dose),
+      z.transform((dose) => dose ?? ''),
+    ),
+    days: weekdaysRule(whenNoDay),
+    time: z.string(),
+    nutrients: z.array(
+      z.object({
+        name: rules.text(longest.nutrientName),
+        amount: rules.optionalNumber(amountRange),
+        unit: rules.optionalText(longest.unit),
+        kind: z.enum(nutrientKinds),
+      }),
+    ),
+    photoUri: z.nullable(z.string()),
+  });
+}
+
+export function toTypedSupplement(
+  language: Language,
+  {
+    name,
+    dose,
+    days,
+    time,
+    nutrients,
+    photoUri,
+  }: SupplementValues = newSupplement,
+): TypedSupplement {
+  return {
+    name,
+    dose,
+    days,
+    time,
+    nutrients: nutrients.map((nutrient) => toTypedNutrient(nutrient, language)),
+    photoUri,
+  };
+}
+
+function toTypedNutrient(
+  { name, amount, unit, kind }: Nutrient,
+  language: Language,
+): TypedNutrient {
+  return {
+    name,
+    amount: amount === null ? '' : toTypedNumber(amount, language),
+    unit: unit ?? '',
+    kind,
+  };
+}
