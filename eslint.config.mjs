@@ -25,7 +25,7 @@ const bans = {
   },
   nativeModules: {
     regex:
-      '^(expo-(?!router|font$|image$|status-bar$)|@react-native-community/)',
+      '^(expo-(?!router|font$|image$|status-bar$)|@react-native-community/(?!slider$))',
     message: 'Native modules belong behind a service.',
   },
   sql: {

@@ -1,0 +1,1 @@
+export { MeditationScreen as default } from '@/components/meditations/meditation-screen';

@@ -1,0 +1,115 @@
+import { localize } from '@lovage/content';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { goBack } from '@/hooks/go-back';
+import { useKeepAwake } from '@/hooks/use-keep-awake';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useCurrentStep } from '@/hooks/workouts/use-current-step';
+import { useLanguage } from '@/i18n/use-language';
+import type { Step } from '@/lib/workouts/intervals';
+import type { WorkoutRun } from '@/lib/workouts/run';
+import {
+  endWorkout,
+  pauseWorkout,
+  resumeWorkout,
+  skipWorkoutInterval,
+} from '@/store/workout';
+import { NoticeLine } from '../notice/notice-line';
+import { Button } from '../ui/button';
+import { IconButton } from '../ui/icon-button';
+import { ScreenFrame } from '../ui/screen-frame';
+import { ScrollBody } from '../ui/scroll-body';
+import { StepHeader } from '../ui/step-header';
+import { Text } from '../ui/text';
+import { IntervalRing } from './interval-ring';
+
+interface SessionPlayerProps {
+  run: WorkoutRun;
+  onEnd(): void;
+}
+
+export function SessionPlayer({ run, onEnd }: SessionPlayerProps): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const step = useCurrentStep(run, onEnd);
+
+  useKeepAwake();
+  useLeaveGuard(true, t('workouts.leave', { returnObjects: true }));
+  // A run doesn't outlive its player.
+  useEffect(() => endWorkout, []);
+
+  if (!step) return null;
+
+  return (
+    <ScreenFrame
+      header={
+        <StepHeader step={step.number} total={run.session.intervals.length}>
+          <IconButton icon={X} label={t('common.close')} onPress={goBack} />
+        </StepHeader>
+      }
+      footer={<Controls isPaused={run.isPaused} />}
+    >
+      <ScrollBody>
+        <IntervalRing key={step.number} step={step} isPaused={run.isPaused} />
+        <View className="gap-2">
+          <Text role="heading" variant="title" className="text-center">
+            {localize(step.interval.label, language)}
+          </Text>
+          <Text className="text-center">
+            {localize(step.interval.howTo, language)}
+          </Text>
+        </View>
+        <ComingUp step={step} />
+        <NoticeLine />
+      </ScrollBody>
+    </ScreenFrame>
+  );
+}
+
+/** A rest is the time to read how the next exercise goes. */
+function ComingUp({ step: { interval, next } }: { step: Step }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+
+  return (
+    <View accessible className="gap-1 rounded-panel bg-fill px-4 py-3">
+      <Text variant="strong" className="text-center">
+        {next
+          ? t('workouts.coming', { exercise: localize(next.label, language) })
+          : t('workouts.last')}
+      </Text>
+      {next && interval.kind === 'rest' && (
+        <Text variant="small" tone="muted" className="text-center">
+          {localize(next.howTo, language)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function Controls({ isPaused }: { isPaused: boolean }): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        icon={isPaused ? Play : Pause}
+        label={t(isPaused ? 'workouts.resume' : 'workouts.pause')}
+        className="min-w-[55%] grow"
+        onPress={isPaused ? resumeWorkout : pauseWorkout}
+      />
+      <Button
+        variant="quiet"
+        icon={SkipForward}
+        label={t('workouts.skip')}
+        className="grow"
+        onPress={skipWorkoutInterval}
+      />
+    </View>
+  );
+}
