@@ -1,5 +1,7 @@
+import { cached } from '../cached';
+import { withoutAccents } from '../search/spelling';
 import type { PhraseTable } from './phrase-table';
-import { standardize, withoutAccents } from './spelling';
+import { standardize } from './standardize';
 import type { Role, Word } from './word';
 
 /** Every spelling of a language, with the words that it stands for. */
@@ -18,36 +20,33 @@ const internationalLists: List[] = [
   ['oz fl-oz', { role: 'unit', value: 29.57 }],
 ];
 
-const lexicons = new Map<PhraseTable, Lexicon>();
+export const lexiconOf = cached(buildLexicon);
 
-export function lexiconOf(table: PhraseTable): Lexicon {
-  const lexicon = lexicons.get(table) ?? buildLexicon(table);
-  lexicons.set(table, lexicon);
-  return lexicon;
-}
-
+/** Finds a word or phrase as listed, or else by its longest listed stem. */
 export function lookUp(text: string, lexicon: Lexicon): Word[] | undefined {
-  let words = lexicon.get(text);
-  for (let ending = 0; !words && ending <= longestEnding; ending++) {
+  const listed = lexicon.get(text);
+  if (listed) return listed;
+  for (let ending = 0; ending <= longestEnding; ending++) {
     const stemLength = text.length - ending;
     if (stemLength === 0 || text[stemLength] === ' ') break;
-    words = lexicon.get(`${text.slice(0, stemLength)}*`);
+    const words = lexicon.get(`${text.slice(0, stemLength)}*`);
+    if (words) return words;
   }
-  return words;
+  return undefined;
 }
 
 function buildLexicon(table: PhraseTable): Lexicon {
-  const lexicon = indexLists(listsOf(table));
-  const meanings = [...lexicon.values()];
-  const unaccented = withoutAccents([...lexicon.keys()].join('\n')).split('\n');
+  const listed = indexLists(listsOf(table));
+  const lexicon = new Map(listed);
   // Where two entries differ only in accents, the earlier one gets the bare
   // spelling, which is why tables list refusals first.
-  unaccented.forEach((spelling, index) => {
-    if (!lexicon.has(spelling)) lexicon.set(spelling, meanings[index] ?? []);
-  });
-  indexLists(internationalLists).forEach((words, spelling) => {
+  for (const [spelling, words] of listed) {
+    const bare = withoutAccents(spelling);
+    if (!lexicon.has(bare)) lexicon.set(bare, words);
+  }
+  for (const [spelling, words] of indexLists(internationalLists)) {
     if (!lexicon.has(spelling)) lexicon.set(spelling, words);
-  });
+  }
   return lexicon;
 }
 
@@ -83,6 +82,7 @@ function indexLists(lists: List[]): Lexicon {
   return lexicon;
 }
 
+/** `glass(|es)` is `glass` and `glasses`. */
 function expand(entry: string): string[] {
   const open = entry.indexOf('(');
   if (open === -1) return [entry];

@@ -9,6 +9,7 @@ describe('a water command', () => {
     ['half a litre of water', 500],
     ['five hundred millilitres of water', 500],
     ['log 16 ounces of water', 473],
+    ['I had my third glass of water', 250],
   ])('reads "%s" as %i ml', (text, ml) => {
     expect(matchIntent(text, 'en')).toEqual({ kind: 'logWater', ml });
   });
@@ -63,6 +64,7 @@ describe('the other commands', () => {
   it.each([
     ['I took my supplements', 'markSupplementsTaken'],
     ['I had my vitamins with a glass of water', 'markSupplementsTaken'],
+    ['I took my supplements after dinner', 'markSupplementsTaken'],
     ["let's work out", 'startWorkout'],
     ['I want to exercise now', 'startWorkout'],
     ['how much water have I had', 'daySummary'],
@@ -97,6 +99,12 @@ describe('a sentence that is no command', () => {
     ['a denial inside a word', '水を飲んでいない', 'ja'],
     ['a plan', "I'll drink a glass of water", 'en'],
     ['a later workout', 'start my workout tonight', 'en'],
+    ['a later dose', 'Log my supplements after dinner', 'en'],
+    ['a later drink', 'log a glass of water before bed', 'en'],
+    ['no water at all', 'I had zero glasses of water', 'en'],
+    ['an order to drink', 'uống một ly nước nhé', 'vi'],
+    ['a stock check', 'count my pills', 'en'],
+    ['a length of time', "j'ai une heure de sport", 'fr'],
     ['a wish', 'quiero un vaso de agua', 'es'],
     ['a habit', 'two liters of water a day', 'en'],
     ['a reminder', 'remind me to drink water', 'en'],

@@ -9,6 +9,8 @@ import { amountRoles, numberRoles, type Role } from './word';
 export const maxCommandLength = 200;
 
 const drinkRoles: Role[] = [...amountRoles, 'each', 'water', 'waterDetail'];
+const nounRoles: Role[] = ['unknown', 'filler', 'workout'];
+const pastRoles: Role[] = ['drank', 'took', 'finished'];
 const timeRoles: Role[] = ['preposition', 'postposition', 'circumstance'];
 
 // A command runs only if every word of the sentence has a role that fits it.
@@ -28,6 +30,8 @@ const neutralRoles: Role[] = [
   'opener',
   'anyPerson',
   'speaker',
+  'urging',
+  'pastMarker',
 ];
 const bareWaterRoles: Role[] = [...courtesyRoles, ...drinkRoles];
 const intakeRoles: Role[] = [
@@ -56,16 +60,17 @@ export function matchIntent(
   const asks = isQuestion(text, roles);
   if (wantsSummary(roles, asks)) return { kind: 'daySummary' };
   if (asks || isAboutSomeoneElse(roles)) return null;
-  if (marksSupplements(roles)) return { kind: 'markSupplementsTaken' };
   if (startsWorkout(roles)) return { kind: 'startWorkout' };
+  if (mayBeForLater(roles) || urgesToDrink(roles)) return null;
+  if (marksSupplements(roles)) return { kind: 'markSupplementsTaken' };
   const ml = logsWater(roles) ? readAmount(words) : null;
-  return ml === null ? null : { kind: 'logWater', ml };
+  return ml === null || ml === 0 ? null : { kind: 'logWater', ml };
 }
 
 /** The noun of "after my run" or "before the workout" says when, not what. */
 function markCircumstances(roles: Role[]): Role[] {
   return roles.map((role, index) => {
-    if (role !== 'unknown' && role !== 'workout') return role;
+    if (!nounRoles.includes(role)) return role;
     const before = roles.slice(0, index).filter(isNotLink).at(-1);
     const after = roles.slice(index + 1).find(isNotLink);
     const tellsTime =
@@ -95,13 +100,24 @@ function isAboutSomeoneElse(roles: Role[]): boolean {
   return roles.includes('anyPerson') && !roles.includes('speaker');
 }
 
+/** "Log my supplements after dinner" doesn't say that dinner is over. */
+function mayBeForLater(roles: Role[]): boolean {
+  return roles.includes('circumstance') && !hasAny(roles, pastRoles);
+}
+
+/** Vietnamese "uống nước nhé" is "do drink water", and "vừa uống nước nhé" is "I just did". */
+function urgesToDrink(roles: Role[]): boolean {
+  return (
+    roles.includes('urging') &&
+    !hasAny(roles, ['add', 'record', 'took', 'pastMarker'])
+  );
+}
+
 /** The summary stores nothing, so its cues may excuse an unknown word each. */
 function wantsSummary(roles: Role[], asks: boolean): boolean {
   if (!asks && !roles.includes('summary')) return false;
-  const dayCues = dayTopics.filter((topic) => roles.includes(topic)).length;
-  const intakeCues = intakeTopics.filter((topic) =>
-    roles.includes(topic),
-  ).length;
+  const dayCues = countSaid(roles, dayTopics);
+  const intakeCues = countSaid(roles, intakeTopics);
   const unknowns = roles.filter((role) => role === 'unknown').length;
   // "Water" alone excuses nothing: "how do I boil water" asks something else.
   return dayCues > 0 ? unknowns <= dayCues + intakeCues : unknowns < intakeCues;
@@ -117,12 +133,13 @@ function marksSupplements(roles: Role[]): boolean {
 
 /** Leaves the water out of "I took my vitamins with a glass of water". */
 function withoutSideDrink(roles: Role[]): Role[] {
-  let isSideDrink = false;
-  return roles.filter((role) => {
-    if (role !== 'link' && !drinkRoles.includes(role))
-      isSideDrink = role === 'with';
-    return !isSideDrink;
-  });
+  const kept: Role[] = [];
+  for (const role of roles) {
+    const describesDrink = role === 'link' || drinkRoles.includes(role);
+    const isSideDrink = describesDrink && kept.at(-1) === 'with';
+    if (!isSideDrink) kept.push(role);
+  }
+  return kept;
 }
 
 function startsWorkout(roles: Role[]): boolean {
@@ -141,8 +158,6 @@ function logsWater(roles: Role[]): boolean {
   // "I had a glass" is as likely to be wine.
   if (roles.includes('drank')) return namesWater || roles.includes('unit');
   if (roles.includes('finished')) return namesWater && isMeasured;
-  // "Add water after the rice" is cooking.
-  if (roles.includes('circumstance')) return false;
   if (roles.includes('add')) return namesWater || isMeasured;
   return namesWater && isMeasured && isBareAmount(roles);
 }
@@ -164,6 +179,10 @@ function isBareAmount(roles: Role[]): boolean {
     hasOnly(roles, bareWaterRoles) &&
     (roles[0] !== 'link' || hasAny(roles, numberRoles))
   );
+}
+
+function countSaid(roles: Role[], topics: Role[]): number {
+  return topics.filter((topic) => roles.includes(topic)).length;
 }
 
 function hasAny(roles: Role[], wanted: Role[]): boolean {

@@ -18,6 +18,10 @@ export interface WordLists {
   greeting: Entries;
   /** Keeps a sentence a command despite its question mark: "could you". */
   request: Entries;
+  /** Makes an order of a verb that has no tense: the "đi" of "uống nước đi". */
+  urging?: Entries;
+  /** Puts a verb that has no tense in the past: "đã", "แล้ว". */
+  pastMarker?: Entries;
   water: Entries;
   /** Fits water but not supplements: "cold", "some", "another". */
   waterDetail: Entries;
@@ -28,7 +32,7 @@ export interface WordLists {
   /** Asks for the summary in a question: "doing", "left", "goal". */
   progress: Entries;
   today: Entries;
-  /** Logs water, but would create a supplement rather than mark it. */
+  /** Logs water, but marks no supplement: "add", "count". */
   add: Entries;
   record: Entries;
   /** What the speaker did with water or supplements: "drank", "had". */

@@ -2,6 +2,7 @@ import { readNumber } from './read-number';
 import { numberRoles, type Role, type Word } from './word';
 
 const defaultMl = 250;
+const one: Word = { role: 'number', value: 1 };
 const sizeTies: Role[] = ['container', 'link', 'preposition', 'with'];
 
 /** A run of number words, and the unit or container that follows it, if any. */
@@ -26,8 +27,8 @@ export function readAmount(words: Word[]): number | null {
   const saysEach = words.some(({ role }) => role === 'each');
   let total = 0;
   for (const group of splitAtAnd(measures)) {
-    if (mayBeClockTime(group) || (!saysEach && mayStateTotal(group)))
-      return null;
+    if (mayBeClockTime(group) || hasLooseFraction(group)) return null;
+    if (!saysEach && mayStateTotal(group)) return null;
     const portion = readPortion(group);
     const ml = portion && millilitersOf(portion);
     if (ml === null) return null;
@@ -38,29 +39,37 @@ export function readAmount(words: Word[]): number | null {
 
 function findMeasures(words: Word[]): Measure[] {
   const measures: Measure[] = [];
-  let run: Word[] = [];
-  let after: Role | undefined;
-  for (const word of [...words, null]) {
-    if (word && numberRoles.includes(word.role)) {
-      run.push(word);
-      continue;
-    }
-    if (word && standsInside(run, word)) continue;
+  for (const measure of splitIntoRuns(words)) {
     const previous = measures.at(-1);
-    if (word?.role === 'unit' || word?.role === 'container') {
-      measures.push({ run, of: word, after });
-    } else if (previous && isAndFraction(run)) {
-      // "A liter and a half" is read as "one and a half liters".
-      if (previous.run.length === 0)
-        previous.run.push({ role: 'number', value: 1 });
-      previous.run.push(...run);
-    } else if (run.some(({ role }) => role !== 'article' && role !== 'and')) {
-      measures.push({ run, of: null, after });
+    if (previous && !measure.of && isAndFraction(measure.run)) {
+      // "Liter and a half" is read as "one and a half liters".
+      const whole = previous.run.length > 0 ? previous.run : [one];
+      previous.run = [...whole, ...measure.run];
+    } else if (measure.of || namesNumber(measure.run)) {
+      measures.push(measure);
     }
-    run = [];
-    after = word?.role;
   }
   return measures;
+}
+
+/** Every word that is no part of a number ends a run, so many runs are empty. */
+function splitIntoRuns(words: Word[]): Measure[] {
+  const ended: Measure[] = [];
+  let current: Measure = { run: [], of: null, after: undefined };
+  for (const word of words) {
+    if (numberRoles.includes(word.role)) {
+      current.run.push(word);
+    } else if (!standsInside(current.run, word)) {
+      const isCounted = word.role === 'unit' || word.role === 'container';
+      ended.push({ ...current, of: isCounted ? word : null });
+      current = { run: [], of: null, after: word.role };
+    }
+  }
+  return [...ended, current];
+}
+
+function namesNumber(run: Word[]): boolean {
+  return run.some(({ role }) => role !== 'article' && role !== 'and');
 }
 
 /** The "large" of "two large glasses" and the "then" of "and then a bottle". */
@@ -81,15 +90,22 @@ function isAndFraction(run: Word[]): boolean {
 function splitAtAnd(measures: Measure[]): Measure[][] {
   const groups: Measure[][] = [];
   for (const measure of measures) {
-    const startsWithAnd = measure.run[0]?.role === 'and';
-    if (startsWithAnd || groups.length === 0) groups.push([]);
-    groups
-      .at(-1)
-      ?.push(
-        startsWithAnd ? { ...measure, run: measure.run.slice(1) } : measure,
-      );
+    const group = groups.at(-1);
+    if (measure.run[0]?.role === 'and') {
+      groups.push([{ ...measure, run: measure.run.slice(1) }]);
+    } else if (group) {
+      group.push(measure);
+    } else {
+      groups.push([measure]);
+    }
   }
   return groups;
+}
+
+/** "One liter half" may be half a liter, or one and a half. */
+function hasLooseFraction([first, second]: Measure[]): boolean {
+  if (!first?.of || first.run.length === 0) return false;
+  return second?.of === null && second.after === first.of.role;
 }
 
 /** Polish "o 8 szklankę" is a glass at eight, not eight glasses. */

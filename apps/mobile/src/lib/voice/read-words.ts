@@ -1,7 +1,7 @@
 import { parseTypedNumber } from '../locale/typed-number';
 import { lexiconOf, lookUp, type Lexicon } from './lexicon';
 import type { PhraseTable } from './phrase-table';
-import { standardize } from './spelling';
+import { standardize } from './standardize';
 import { amountRoles, unknownWord, type Role, type Word } from './word';
 
 const mostWordsInPhrase = 5;
@@ -9,10 +9,18 @@ const mostLettersInPart = 26;
 const unknownLetterCost = 10;
 const compoundRoles: Role[] = [...amountRoles, 'water'];
 
-// A fraction, a number or clock time, a run of letters, or a sign that changes
-// a number's meaning and so must not vanish like punctuation.
-const tokenPattern =
-  /(?:\d+ )?[1-3]\/[2-4]|\d+(?:[.,:]\d+)*|(?<!\S)(?:[.,]\d+|[-−](?=\d))|h2o|[\p{L}\p{M}]+|[\p{N}\p{Sc}%]/gu;
+// Signs that change a number's meaning are kept, as words that no table knows.
+const tokenPattern = new RegExp(
+  [
+    String.raw`(?:\d+ )?[1-3]/[2-4]`, // 1 1/2
+    String.raw`\d+(?:[.,:]\d+)*`, // 1,5 or 8:30
+    String.raw`(?<!\S)[.,]\d+`, // .5
+    String.raw`(?<!\S)[-−](?=\d)`, // a minus sign
+    String.raw`h2o|[\p{L}\p{M}]+`, // a word
+    String.raw`[\p{N}\p{Sc}%]`, // another numeral, a currency or percent
+  ].join('|'),
+  'gu',
+);
 
 /** Gives each word or phrase of a sentence its role, in the order spoken. */
 export function readWords(text: string, table: PhraseTable): Word[] {
@@ -84,11 +92,8 @@ function splitIntoParts(text: string, lexicon: Lexicon): Word[] {
   const bestUpTo = [best];
   for (let end = 1; end <= text.length; end++) {
     best = withUnknownLetter(best);
-    for (
-      let start = Math.max(0, end - mostLettersInPart);
-      start < end;
-      start++
-    ) {
+    const earliestStart = Math.max(0, end - mostLettersInPart);
+    for (let start = earliestStart; start < end; start++) {
       const part = lexicon.get(text.slice(start, end));
       const before = bestUpTo[start];
       if (part && before && before.cost + 1 < best.cost) {

@@ -19,7 +19,8 @@ export const cs: PhraseTable = {
       prosím prosím-tě můžeš můžete můžeme (mohl|mohla)-bys mohli-byste
       (nemohl|nemohla)-bys zapíšeš označíš zaznamenáš přidáš spustíš`,
     water: `
-      vod(a|u|y|ě|ou) vodičk(u|y) minerálk(a|u|y) pitn(ý|ého)-režim(|u)`,
+      vod(a|u|y|ě|ou) vodičk(u|y) minerálk(a|u|y) pitn(ý|ého)-režim(|u)
+      ještě-jedn(a|u)-vod(a|u)`,
     waterDetail: `
       trochu asi zhruba přibližně cca velk* mal(á|ou|é|ý) pln(á|ou|é) studen*
       tepl* vlažn* čist* (|ne)perliv* minerální z-kohoutku cel(ou|ý)
@@ -30,7 +31,8 @@ export const cs: PhraseTable = {
       prášky tablet(y|ky) pilulky kapsle`,
     workout: `
       trénink(|u|em) tréninkov* cvičení(|m) (|za)cvičit (|za)trénovat workout
-      cvičební* cviky cvičíme cvičme posilování`,
+      cvičební* cviky cvičíme cvičme posilování posilovat kardio jóg(a|u|ou)
+      pilates protahování strečink rozcvičk(a|u|ou)`,
     summary: `
       shrnutí shrň shrnout souhrn přehled pokrok(|y) stav bilanc(e|i)
       statistik(y|u) report na-tom rekapitul* výsledky zprávu hlášení
@@ -57,7 +59,8 @@ export const cs: PhraseTable = {
       spusť(|te) spustit začn(i|ěme|ěte|eme) začít začín(ám|áme) zahaj(|te)
       zahájit zapn(i|out) (|od|na)startuj start pusť otevři (jdeme|jdem|jdu)
       pojď(|me) čas připraven(|a|ý|á) spustíš pustit odstartovat jde-se
-      hurá-na dáme rozjeď cvičíme cvičme aktivuj otevřít`,
+      hurá-na dáme rozjeď cvičíme cvičme aktivuj otevřít začnu spouštím
+      zahajuj(i|u|eme)`,
     now: 'teď hned nyní',
     preposition: 'po před během při v ve',
     circumstance: '(dnes|dneska)-večer doma na-lačno',
@@ -73,7 +76,7 @@ export const cs: PhraseTable = {
       program potravinové výživové tu ty ten zase znovu opět nedávno
       před-chvilkou teďka rychle jako-obvykle mimochodem poledne svačině
       snídaní obědem večeří historie počítadla sestav(a|u) jednotku lekci náš
-      tam`,
+      tam v-(aplikaci|deníku)`,
     and: 'a',
     each: 'každ(á|ý)',
     point: 'čárka celých celá celé',
@@ -122,7 +125,11 @@ export const cs: PhraseTable = {
   containers: {
     250: `
       sklenic(|e|i)(|-po) sklenič(ka|ku|ky|ek)(|-po) sklenk(a|u|y)
-      hrn(ek|ky|ku|eček) šál(ek|ky)`,
-    500: 'l(a|á)h(ev|ve|vi|ví)(|-po) lahvičk(a|u|y) flašk(a|u|y)',
+      hrn(ek|ky|ku|eček) šál(ek|ky) ještě-jedn(a|u)-vod(a|u)
+      hrn(ečky|íček|íčky|ků) sklenic
+      (první|druhou|třetí|čtvrtou|pátou|šestou)-sklenici`,
+    500: `
+      l(a|á)h(ev|ve|vi|ví)(|-po) lahvičk(a|u|y) flašk(a|u|y)
+      (první|druhou|třetí)-l(a|á)hev`,
   },
 };

@@ -11,10 +11,11 @@ export const de: PhraseTable = {
     refusal: `
       nicht nichts kein* nie ohne morgen gestern später werde soll* muss außer
       ausnahme bis-auf (ein|paar)-gläser hätte (am|pro|jeden)-tag nimm wetter
-      wie-spät hatte-gern(|e)`,
+      wie-spät hatte-gern(|e) (training|workout|timer)-ab leg(|e)-ein
+      mit-genommen`,
     question: `
       wie wieviel was wo wann warum welche* ob zeig(|e|en) anzeigen sag(|e|en)
-      gib geben lies wissen hast-du`,
+      gib geben lies wissen hast-du wie-viel(|e) wieviele`,
     opener: 'hab(|e)-ich ist sind wurde(|n) bin-ich war',
     greeting: 'hallo hi also so ja äh ähm na gut danke guten-morgen',
     request: `
@@ -23,7 +24,8 @@ export const de: PhraseTable = {
       sei-so-(nett|lieb|gut)`,
     water: `
       wasser(|s) (mineral|leitungs|trink|sprudel)wasser sprudel
-      wasser(aufnahme|zufuhr|konsum|tracker|protokoll|eintrag|zähler)`,
+      wasser(aufnahme|zufuhr|konsum|tracker|protokoll|eintrag|zähler)
+      noch-ein-wasser wässerchen`,
     waterDetail: `
       etwas bisschen weitere* mehr etwa ungefähr circa ca rund groß* klein*
       ganze* volle* kalte* warme* lauwarme* stille* frische*
@@ -44,7 +46,9 @@ export const de: PhraseTable = {
       trainingsstart trainiere fitness trainingsplan morgen(training|workout)
       (trainings|workout)timer-an mach(|e)-den-(workout|trainings)-timer-an
       (übungs|uebungs)(programm|einheit|timer)
-      (trainings|sport)(stoppuhr|routine|zeit|stunde) session gymnastik turnen`,
+      (trainings|sport)(stoppuhr|routine|zeit|stunde) session gymnastik turnen
+      (kraft|ausdauer|cardio)training cardio yoga pilates dehnen dehnübungen
+      (training|workout|sportprogramm)-an`,
     summary: `
       (|tages)(zusammenfassung|übersicht|uebersicht|überblick|bilanz|bericht|fortschritt|status|statistik|stand|rückblick)
       zusammen zusammenfassen fortschritte zwischenstand wasserstand
@@ -57,14 +61,14 @@ export const de: PhraseTable = {
     today: 'heute heutige* tag tages tägliche* bisher bislang',
     add: `
       füg(|e|en) fueg(|e) hinzu hinzufügen hinzufuegen dazu addier(|e|en) plus
-      ergänz(e|en) drauf`,
+      ergänz(e|en) drauf zähl(|e|en)`,
     record: `
-      trag(|e|en) eintragen
-      (notier|protokollier|speicher|markier|registrier|erfass|vermerk|logg|buch|verbuch|schreib|hak|zähl|bestätig)(|e|en)
-      speichern log aufschreiben abhaken abgehakt trag(|e)-(|bitte-|mal-)ein
-      ein-dass halt(|e)-fest festhalten track(|e|en) eingetragen
-      setz(|e)-(|einen-|den-)haken dokumentier(|e|en) einzutragen abzuhaken
-      hinzuzufügen check(|e)-ab abstreichen vermerkt notiert`,
+      trag(|e|en) eintragen speichern log aufschreiben abhaken abgehakt
+      trag(|e)-(|bitte-|mal-)ein ein-dass halt(|e)-fest festhalten
+      track(|e|en) eingetragen setz(|e)-(|einen-|den-)haken dokumentier(|e|en)
+      einzutragen abzuhaken hinzuzufügen check(|e)-ab abstreichen vermerkt
+      notiert (notier|protokollier|speicher|markier|registrier|erfass)(|e|en)
+      (vermerk|logg|buch|verbuch|schreib|hak|bestätig)(|e|en)`,
     drank: `
       getrunken trank (ich-trinke|trinke)-gerade zu-mir-genommen hatte gehabt
       geext runtergekippt gegönnt weggetrunken runtergespült gekippt
@@ -79,7 +83,8 @@ export const de: PhraseTable = {
       schalt(|e)-(den|das) losgehen ab-(zum|ins) auf-zum anmachen einschalten
       (trainings|workout)timer-an timer-an
       mach(|e)-den-(workout|trainings)-timer-an trainingszeit fangen-wir
-      geht's-los gehts-los aktivier(|en) ruf(|e) anwerfen wirf`,
+      geht's-los gehts-los aktivier(|en) ruf(|e) anwerfen wirf
+      (training|workout|sportprogramm)-an`,
     now: 'jetzt nun sofort',
     preposition: 'nach vor während beim bei',
     circumstance: `
@@ -88,7 +93,7 @@ export const de: PhraseTable = {
     with: 'mit',
     link: `
       der die das den dem des mein(|e|en|em|er|es) von vom noch nochmal
-      zu-meinem meine-ganzen`,
+      zu-meinem meine-ganzen noch-mal nochmals`,
     filler: `
       ich wir mir mich uns hab habe haben bin es s gerade grad eben soeben
       vorhin schon bereits auch mal doch kurz schnell einfach wieder alle(|s)
@@ -101,7 +106,7 @@ export const de: PhraseTable = {
       eigentlich möglich kann fürs setz(|e|en) insgesamt eh sowieso erst
       kürzlich zwar wirklich ordnungsgemäß pünktlich wie-immer wie-geplant
       morgendliche* nachmittags vormittags eintrag verlauf zähler dosis ration
-      hilf worden allen`,
+      hilf worden allen bei-mir`,
     article: 'ein eine einen einem einer n ne nen',
     and: 'und einhalb',
     each: 'je jeweils à zu-je mit-je',
@@ -150,7 +155,11 @@ export const de: PhraseTable = {
     1000: 'liter(|n)',
   },
   containers: {
-    250: 'glas gläser(|n) glaeser gläschen tasse(|n) becher trinkglas',
-    500: 'flasche(|n) fläschchen trinkflasche(|n)',
+    250: `
+      glas gläser(|n) glaeser gläschen tasse(|n) becher trinkglas
+      noch-ein-wasser wässerchen
+      (erste|zweite|dritte|vierte|fünfte|sechste)(|s)-glas`,
+    500: `
+      flasche(|n) fläschchen trinkflasche(|n) (erste|zweite|dritte)-flasche`,
   },
 };

@@ -20,7 +20,8 @@ export const en: PhraseTable = {
       to-have be-(taken|drunk|done) (have|got)-time
       start-(working-out|exercising)-(again|more) put-water weather what-time
       warm-(a|up|some|the) to-get-(my|the)-(vitamins|supplements|pills)
-      taken-off save-(|some-)water is-up time's-up time-off`,
+      taken-off save-(|some-)water is-up time's-up time-off i-go
+      need-to-start-(working-out|exercising)`,
     question: `
       how hows what whats where which when why (did|have|had|am|was|do)-(i|we)
       (did|have|do)-you show tell give read see check-(if|whether) know
@@ -36,7 +37,8 @@ export const en: PhraseTable = {
       (can|could|may)-i-(log|add|record|mark|start)`,
     water: `
       water h2o hydration waters update-(|my-)water one-(|more-)water
-      water-down`,
+      water-down another-water
+      (increase|bump|bump-up)-(|my-)water(|-intake)-by`,
     waterDetail: `
       some another extra about around roughly approximately big large small
       tall little full whole entire cold warm hot ice iced plain still
@@ -59,7 +61,8 @@ export const en: PhraseTable = {
       some-(exercise|training)
       (workout|exercise)-timer-(running|going|on|please)
       set-(|the-|a-|my-)workout-timer fitness-(session|routine) sweat(|ing)
-      circuit`,
+      circuit weights lifting cardio yoga pilates stretching stretches
+      strength-(training|workout|session) put-on-(my|the|today's)-workout`,
     summary: `
       summary summari(ze|se) recap overview progress status report stats
       rundown sum-up total(|s) update-me (an|daily)-update catch-me-up review
@@ -71,12 +74,14 @@ export const en: PhraseTable = {
       look(|s|ing) numbers drink hydrated coming-along shaping-up gone went
       accomplished achieved close reach(|ed) hit much many take`,
     today: 'today todays day daily so-far',
-    add: 'add added adding put plus (throw|pop|stick)-(in|on|another)',
+    add: `
+      add added adding put plus
+      (throw|pop|stick|chuck|toss|tack|bung)-(in|on|another)
+      (increase|bump|bump-up)-(|my-)water(|-intake)-by count save`,
     record: `
-      log logged logging record recorded recording track note enter save
-      register count mark marked marking tick ticked check-off checked-off
-      cross-off write jot confirm
-      check-(|all-)(|my-|the-)(supplements|vitamins|pills)-off
+      log logged logging record recorded recording track note enter register
+      mark marked marking tick ticked check-off checked-off cross-off write
+      jot confirm check-(|all-)(|my-|the-)(supplements|vitamins|pills)-off
       (can|could|may)-i-(log|add|record|mark) tracked noted put-down
       put-me-down input check-mark chalk-up checking-off ticking-off
       set-(|all-)(|my-|the-)(supplements|vitamins)-(to|as) update-(|my-)water
@@ -106,7 +111,7 @@ export const en: PhraseTable = {
       run-(the|my)-workout i'm-starting
       (workout|exercise)-timer-(running|going|on|please)
       set-(|the-|a-|my-)workout-timer jump-into get-me-started get-on-with
-      launching initiating`,
+      launching initiating put-on-(my|the|today's)-workout`,
     now: 'now right-away right-now',
     preposition: 'after before during at',
     circumstance: `
@@ -133,7 +138,8 @@ export const en: PhraseTable = {
       just-to-(say|let-you-know) letting-you-know managed-to remembered
       by-the-way for-the-record honestly definitely recently earlier-on
       would-like would-love real-quick thank dear assistant myself mine snack
-      brunch supper lunchtime noon midday countdown outstanding pending`,
+      brunch supper lunchtime noon midday countdown outstanding pending
+      from-(earlier|this-morning) an-hour-ago`,
     article: 'a an',
     and: 'and plus',
     each: 'each',
@@ -183,8 +189,9 @@ export const en: PhraseTable = {
   },
   containers: {
     250: `
-      glass(|es|ful) cup(|s) mug(|s) waters one-(|more-)water tumbler(|s)`,
-    500: 'bottle(|s)',
+      glass(|es|ful) cup(|s) mug(|s) waters one-(|more-)water tumbler(|s)
+      another-water (second|third|fourth|fifth|sixth|seventh|eighth)-glass`,
+    500: 'bottle(|s) (second|third|fourth)-bottle',
     1500: 'lit(er|re)-and-a-half-bottle',
   },
 };

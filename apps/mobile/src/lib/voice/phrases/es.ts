@@ -12,7 +12,7 @@ export const es: PhraseTable = {
       no nunca ni sin mañana ayer anoche luego excepto excepción salvo menos
       tengo-que voy-a a-la-una un(os|as)-(vasos|botellas) qué-día tomó bebió
       se-(ha|han) té a-las por-día cada-día (agua|litros|vasos)-al-día
-      vitaminas-a clima qué-tiempo qué-hora inici(a|ar)-sesión`,
+      vitaminas-a clima qué-tiempo qué-hora inici(a|ar)-sesión una-hora`,
     question: `
       cuánt(o|a|os|as) cuál(|es) cuándo dónde cómo
       como-(va|van|voy|vamos|llevo|estoy|está|ando|fue|ha|me|he|lo) qué
@@ -25,7 +25,7 @@ export const es: PhraseTable = {
       me-(anotas|apuntas|registras|marcas|añades|agregas|pones|sumas)
       si-puedes me-haces-el-favor hazme-el-favor me-ayudas porfavor porfis
       serías-tan-amable te-importa(|ría) me-(puedes|podrías)`,
-    water: 'agua agüita hidratación',
+    water: 'agua agüita hidratación otra-(agua|agüita)',
     waterDetail: `
       otr(o|a|os|as) más poco poquito algo unos unas aproximadamente alrededor
       cerca más-o-menos gran grande(|s) pequeñ(o|a|os|as) enter(o|a) fría
@@ -36,11 +36,13 @@ export const es: PhraseTable = {
       al-tiempo aprox adicionales`,
     supplements: `
       suplemento(|s) suplementación complementos vitaminas pastillas cápsulas
-      píldoras comprimidos`,
+      píldoras comprimidos suples`,
     workout: `
       entrenamiento entreno entrenar entrenemos ejercicio(|s) ejercitarme
       rutina sesión workout a-entrenar
-      pon(|me)-(el|mi)-(entrenamiento|entreno) entrenamos deporte gimnasia`,
+      pon(|me)-(el|mi)-(entrenamiento|entreno) entrenamos deporte gimnasia
+      pesas cardio yoga pilates estiramientos
+      (entrenamiento|rutina|sesión)-de-fuerza entrenar-ya`,
     summary: `
       resumen resume resúmeme resumir(|me) progreso(|s) balance informe
       reporte estado estadísticas avance(|s) repaso
@@ -54,10 +56,10 @@ export const es: PhraseTable = {
       añad(e|ir|a|irme) añáde(me|le) agreg(a|ar|ue|á) agréga(me|le)
       sum(a|ar|e|á) súma(me|le) mete me-(añades|agregas|pones|sumas)
       pon(|er|ga|le) incluye incluir carga ingresa (agrega|suma)rme añadas
-      agregues sumes introduce poné ponerme añadid(o|a)`,
+      agregues sumes introduce poné ponerme añadid(o|a) métele cuenta`,
     record: `
       (regístra|anóta|apúnta|márca)(me|lo|la|los|las) marc(a|ar|á) marque
-      cuenta tacha confirma me-(anotas|apuntas|registras|marcas)
+      tacha confirma me-(anotas|apuntas|registras|marcas)
       (anot|registr|apunt)es marques pon-que contabiliza deja-constancia
       señala tilda registrad(o|os) anotad(o|os) da-por marcad(os|as)
       deja-marcad(os|as) deja-(anotado|registrado)
@@ -68,7 +70,8 @@ export const es: PhraseTable = {
       bebí tomé bebid(o|os) tomad(o|a|os|as)
       (acabo|acabé|terminé)-de-(beber|tomar)(|me) estoy-(bebiendo|tomando)
       consumí me-eché ingerido ingerí consumido tomándome bebiéndome bebidas
-      tragué tragado acabo-de-ingerir me-zampé`,
+      tragué tragado acabo-de-ingerir me-zampé
+      que-(|ya-)me-(bebí|tomé|he-bebido|he-tomado) que-ya-(bebí|tomé)`,
     took: `
       list(os|as) hech(o|os|as) completad(o|os|as) ya-están complet(os|as)
       cumplí`,
@@ -84,7 +87,8 @@ export const es: PhraseTable = {
       dar-inicio a-darle ponte-a lanzar iniciá arrancá comenzá empezando
       pongámonos-a toca pon(|me)-(el|mi)-(entrenamiento|entreno) en-marcha
       echa-a-andar entrenamos inici(a|ar)-sesión-de arranque abrí ábreme
-      prende enciende momento-de preparad(o|a)-para manos-a-la-obra`,
+      prende enciende momento-de preparad(o|a)-para manos-a-la-obra
+      entrenar-ya`,
     now: 'ahora ahorita',
     preposition: 'después antes durante tras',
     circumstance: `
@@ -104,7 +108,7 @@ export const es: PhraseTable = {
       tomas plan reloj crono ayúdame apenas nos hazme haz en-total por-cierto
       hace-(nada|rato|un-ratito) nomás rápidamente deseo estamos merienda
       nocturn(o|os|as) físico(|s) programa historial seguimiento conteo
-      bitácora otra-vez de-nuevo sido dietéticos`,
+      bitácora otra-vez de-nuevo sido dietéticos hace-una-hora`,
     article: 'un una llevo-(un|una)',
     and: 'y',
     each: 'cada-un(o|a)',
@@ -160,7 +164,11 @@ export const es: PhraseTable = {
     1000: 'litro(|s) litrito(|s)',
   },
   containers: {
-    250: 'vas(o|os|ito|itos) taza(|s) vasazo vasote tacita(|s)',
-    500: 'botell(a|as|ita|itas|ín|ines) botella-llena termo',
+    250: `
+      vas(o|os|ito|itos) taza(|s) vasazo vasote tacita(|s) otra-(agua|agüita)
+      (primer|segundo|tercer|quinto|sexto)-vaso`,
+    500: `
+      botell(a|as|ita|itas|ín|ines) botella-llena termo
+      (primera|segunda|tercera)-botella`,
   },
 };

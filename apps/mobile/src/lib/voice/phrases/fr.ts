@@ -11,9 +11,9 @@ export const fr: PhraseTable = {
     refusal: `
       ne n pas jamais aucun* sans demain hier plus-tard sauf vais dois faut
       avec-moi des-(verres|bouteilles) quel-jour
-      pris-(une|ma|la)-(bouteille|gourde) à-une-heure a-(bu|pris|avalé|fini)
-      par-jour plus-d'eau vitamines-(a|c|d) météo quel-temps quelle-heure
-      pris-de-l'eau`,
+      pris-(une|ma|la)-(bouteille|gourde) a-(bu|pris|avalé|fini) par-jour
+      plus-d'eau vitamines-(a|c|d) météo quel-temps quelle-heure pris-de-l'eau
+      une-heure`,
     question: `
       combien comment quel(|s|le|les) où quand pourquoi quoi qu'est-ce
       est-ce-que (ai|suis)-je as-tu montre(|r|z) affiche(|r|z) dis dire
@@ -24,7 +24,7 @@ export const fr: PhraseTable = {
       (pouvez|pourriez)-vous (|est-ce-que-)tu-(peux|pourrais)
       (|est-ce-que-)vous-pouvez on-peut veuillez merci-de est-ce-qu'on-peut
       peut-on aurais-tu-la-gentillesse`,
-    water: 'eau deau leau flotte hydratation',
+    water: 'eau deau leau flotte hydratation encore-une-eau',
     waterDetail: `
       autre(|s) encore plus peu environ à-peu-près grand(|e|s|es)
       petit(|e|s|es) plein(|e) enti(er|ère) fraîche froide tiède chaude plate
@@ -37,7 +37,9 @@ export const fr: PhraseTable = {
     workout: `
       entraînement(|s) lentraînement entraîne(|r) entraînons séance
       exercice(|s) sport workout session muscu gym training on-s'entraîne
-      musculation fitness`,
+      musculation fitness cardio yoga pilates étirements renfo
+      renforcement(|-musculaire)
+      mets-(|moi-)(ma-séance|la-séance|l'entraînement|mon-entraînement)`,
     summary: `
       résumé résume(|r) bilan récap récapitul(atif|e) progrès progression
       aperçu rapport statistiques stats synthèse le-point où-j'en-suis
@@ -47,11 +49,11 @@ export const fr: PhraseTable = {
       débrouille`,
     today: `
       aujourd'hui aujourdhui journée jour quotidien* jusqu'(ici|à-présent)`,
-    add: '(|r)ajout(e|er|es|ez) mets mettre mettez',
+    add: '(|r)ajout(e|er|es|ez) mets mettre mettez compt(e|er|ez)',
     record: `
-      (enregistr|not|marqu|coch|compt|valid|indiqu|consign|confirm)(e|er|ez)
       inscri(s|re|vez) enregistres notes marques coches sauvegarde
-      comptabilise saisis rentre consignes valides écris pointe`,
+      comptabilise saisis rentre consignes valides écris pointe
+      (enregistr|not|marqu|coch|valid|indiqu|consign|confirm)(e|er|ez)`,
     drank: `
       bu(|s|e) pris(|e|es) avalé(|s|es) viens-de-(boire|prendre)
       viens-d'avaler consommé on-a-bu en-train-de-boire sifflé descendu
@@ -67,7 +69,8 @@ export const fr: PhraseTable = {
       entraînons attaque go temps (mets|mettre)-en-(route|marche)
       déclenche(|r) enclenche on-y-va en-route place-(à|au) lances démarres
       début démarrage mets-le-(chrono|minuteur) débutons attaquons démarre-moi
-      on-s'y-met au-boulot on-passe-(à|au) allume fais-partir`,
+      on-s'y-met au-boulot on-passe-(à|au) allume fais-partir je-m'y-mets
+      mets-(|moi-)(ma-séance|la-séance|l'entraînement|mon-entraînement)`,
     now: 'maintenant tout-de-suite',
     preposition: 'après avant pendant',
     circumstance: `
@@ -86,7 +89,7 @@ export const fr: PhraseTable = {
       habituel(|s|les) aide-moi souhaite hop donc là matinal(|e) physique vite
       qu au-fait à-nouveau récemment rapidement il-y-a-un-instant comme-prévu
       d'habitude matinée goûter historique décompte routine voulez pouvoir
-      possible prévues soit nutritionnels dose(|s) notre nos`,
+      possible prévues soit nutritionnels dose(|s) notre nos il-y-a-une-heure`,
     article: 'un une',
     and: 'et',
     each: 'chacun',
@@ -132,7 +135,9 @@ export const fr: PhraseTable = {
     1000: 'litre(|s)',
   },
   containers: {
-    250: 'verre(|s) tasse(|s) gobelet(|s)',
-    500: 'bouteille(|s) gourde(|s)',
+    250: `
+      verre(|s) tasse(|s) gobelet(|s) encore-une-eau
+      (premier|deuxième|troisième|quatrième|cinquième|sixième)-verre`,
+    500: 'bouteille(|s) gourde(|s) (première|deuxième|troisième)-bouteille',
   },
 };

@@ -22,7 +22,7 @@ export const hu: PhraseTable = {
       ki-tudn(ád|ál)`,
     water: `
       víz vizet vízet vízből vizem(|et) (ásvány|csap|szóda)(víz|vizet)
-      víz(fogyasztás|bevitel|ivás|napló)*`,
+      víz(fogyasztás|bevitel|ivás|napló)* még-egy-(víz|vizet)`,
     waterDetail: `
       kis kevés újabb körülbelül kb nagyjából úgy nagy teli hideg meleg
       langyos tiszta szénsavas szénsavmentes sima citromos extra cirka mentes
@@ -36,18 +36,19 @@ export const hu: PhraseTable = {
     workout: `
       edzés(|t|em|emet|re|hez|nek) edzeni eddzünk edzünk
       torn(a|át|ázni|ázzunk) gyakorlatokat tréning(|et)
-      edzés(időzítő|program)*`,
+      edzés(időzítő|program)* súlyzóz(ás|ást|ni) kardió(|t) jóg(a|át|ázni)
+      pilates(|t) nyújtás(|t)`,
     summary: `
       összefoglal* összegz* összegez* összesít* foglald áttekint* haladás*
       állás* statisztik* jelentés* helyzet státusz* eredmény* állok haladok
       teljesítettem mérleg* beszámoló* értékel* kimutatás*`,
     progress: `
       áll alakul megy telik hiányzik hátra cél* eleget elég sikerült telt ment
-      tartok`,
+      tartok néz-ki`,
     today: 'ma mai mára nap napi napom(|at|ról) napot eddig',
     add: `
       hozzá hozzáad(ás|ása|ni|nál|nád) adni plusz tegyél adj(|ál)-még
-      napló(hoz|mhoz)`,
+      napló(hoz|mhoz) dobj-hozzá számolj`,
     record: `
       rögzít(s|sd|sél|eni|enél|enéd|ése) (fel|be)ír(ni|nál|nád|ása)
       naplóz(z|d|ni|ása) jelöl(d|ni|ése) (meg|be)jelöl(ni|néd|ése) pipáld
@@ -55,20 +56,20 @@ export const hu: PhraseTable = {
       (írj|írd|írjál|írni|jegyezz|jegyezd|jegyezni)(|-fel)
       (vegyél|vigyél|vedd|vidd)-fel fel-tudn(ád|ál) feljegyez(ni|néd) pipálni
       könyvelj regisztrál(j|d) vezesd vezess jegyezd-be rögzítse írja jelölje
-      számolj (pipáld|pipálj)-ki`,
+      (pipáld|pipálj)-ki`,
     drank: '(|meg)ittam megiva elfogyasztottam lehúztam legurítottam',
     took: `
       bevettem vettem-be beszedtem lenyeltem bevéve beszedve
       bevett(|nek|ként|re) beszedettnek megvolt(|ak) megvannak kész megettem
-      késznek elvégezve véve pipa`,
-    finished: 'kiittam',
+      késznek elvégezve véve pipa nyeltem-le szedtem-be`,
+    finished: 'kiittam ittam-ki',
     start: `
       (|el)indít(s|sd|suk|om|ani|anád|anál|ás|ása) indul(|jon|hat)
       (|el|meg)kezd(d|j|jük|jünk|em|eni|és|ése|ődjön|ődhet|hetjük) start nyisd
       ideje készen(|-állok) eddzünk gyerünk menjünk mehet jöhet kapcsold
       vágjunk-bele lássunk-neki indulhatunk kezdhetünk rajta idő megyek
       megyünk irány indítsa nyisd-meg nyomjuk aktiváld kezdenék kezdeném
-      indítanám`,
+      indítanám (|el)kezd(ek|ünk) nekiáll(ok|unk) indulok indítjuk`,
     now: 'most',
     preposition: 'kor',
     postposition: 'után előtt közben',
@@ -129,9 +130,10 @@ export const hu: PhraseTable = {
     125: 'fél-(pohár|poharat|bögre)',
     250: `
       (|egész-)pohár poharat pohár(ral|nyi) bögr(e|ét|ével) csész(e|ét|ével)
-      fél-(üveg|palack|kulacs)`,
+      fél-(üveg|palack|kulacs) még-egy-(víz|vizet) pohárk(a|át)
+      (első|második|harmadik|negyedik|ötödik|hatodik)-pohár`,
     500: `
       (|egész-)(üveg|palack) üveg(et|gel|nyi) palack(ot|kal|nyi)
-      kulacs(|ot|nyi)`,
+      kulacs(|ot|nyi) (első|második|harmadik)-(üveg|palack)`,
   },
 };

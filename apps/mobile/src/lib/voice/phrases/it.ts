@@ -11,7 +11,7 @@ export const it: PhraseTable = {
     refusal: `
       non mai no niente senza domani ieri tranne eccetto devo più-tardi con-me
       dei-bicchieri che-giorno all'una al-giorno ogni-giorno vitamine-(a|d|e)
-      meteo che-tempo che-ore`,
+      meteo che-tempo che-ore un'ora`,
     question: `
       quant(o|a|i|e) qual(|e|i) quando dove cosa com
       come-(va|sta|sto|vado|sono|procede|è|me) a-che-punto mostra(|mi|re|rmi)
@@ -22,7 +22,7 @@ export const it: PhraseTable = {
       per-(favore|piacere|cortesia) puoi potresti può potrebbe possiamo
       mi-(segni|aggiungi|registri) saresti-così-gentile
       (segn|registr|annot|spunt|aggiung|avvi)eresti`,
-    water: 'acqua dacqua lacqua idratazione',
+    water: "acqua dacqua lacqua idratazione un'altra-acqua",
     waterDetail: `
       altr(o|a|i|e) ancora po più circa più-o-meno bel grand(e|i) piccol(o|a)
       pien(o|a) inter(o|a) fresca fredda calda tiepida naturale frizzante
@@ -35,7 +35,7 @@ export const it: PhraseTable = {
     workout: `
       allenamento lallenamento allenar(mi|si|ci) alleniamoci eserciz(io|i)
       workout sessione ginnastica mi-alleno sport training attività-fisica
-      seduta`,
+      seduta pesi cardio yoga pilates stretching metti(|mi)-l'allenamento`,
     summary: `
       riepilog(o|a|ami) riassunto riassumi(|mi) resoconto progress(o|i)
       bilancio situazione statistiche report panoramica sommario il-punto
@@ -49,12 +49,13 @@ export const it: PhraseTable = {
       quotidian(o|i|e) finora`,
     add: `
       aggiung(i|ere|a|imi|ici|ermi) mett(i|ere|imi) mi-aggiungi aggiungeresti
-      somma`,
+      somma cont(a|are|ami|armi|alo|ali) conteggia calcola`,
     record: `
-      (registr|segn|annot|spunt|salv|cont|marc|contrassegn|conferm)(a|are|ami|armi|alo|ali)
       inseri(sci|re) scrivi mi-(segni|registri) prendi-nota tieni-traccia
       memorizza aggiorna logga (segn|registr|annot|spunt)(i|eresti)
-      spuntat(i|e) conteggia calcola segnal(a|are)`,
+      spuntat(i|e) segnal(a|are)
+      (registr|segn|annot|spunt|salv)(a|are|ami|armi|alo|ali)
+      (marc|contrassegn|conferm)(a|are|ami|armi|alo|ali)`,
     drank: `
       bevut(o|a|i|e) bevvi sto-bevendo scolat(o|a) finito-di-(bere|prendere)
       mandato-giù preso-un-bicchier(|e) buttato-giù consumato
@@ -67,7 +68,8 @@ export const it: PhraseTable = {
       (inizi|avvi|cominci|lanci)(a|are|amo|o) (fai|far|fa)-partire parti(|amo)
       apri attiva via ora-di pront(o|a) alleniamoci facciamo andiamo partire
       mi-alleno diamo-(il-via|inizio) dai-il-via cominci avvii inizi accendi
-      attivare aprire si-parte è-il-momento mettiamoci`,
+      attivare aprire si-parte è-il-momento mettiamoci
+      metti(|mi)-l'allenamento`,
     now: 'adesso ora subito',
     preposition: 'dopo prima durante',
     circumstance: `
@@ -87,7 +89,7 @@ export const it: PhraseTable = {
       fisic(o|a) proprio ne aiutami piacerebbe routine a-proposito di-nuovo
       poco-tempo-fa un-attimo-fa da-poco come-(sempre|al-solito) merenda
       mezzogiorno cronologia contatore vuoi riesci desidero sto stata dose
-      dosi nostr(o|a) sul sulla nella agli ai quelli quelle`,
+      dosi nostr(o|a) sul sulla nella agli ai quelli quelle un'ora-fa`,
     article: 'un uno una',
     and: 'e',
     each: "ciascuno l'uno",
@@ -136,7 +138,9 @@ export const it: PhraseTable = {
   containers: {
     250: `
       bicchier(|e|i|ino|one|oni) tazz(a|e) preso-un-bicchier(|e)
-      fatt(o|a)-un-bicchier(|e)`,
-    500: 'bottigli(a|e|etta|ette) borracc(ia|e)',
+      fatt(o|a)-un-bicchier(|e) un'altra-acqua bicchierini
+      (primo|secondo|terzo|quarto|quinto|sesto)-bicchiere`,
+    500: `
+      bottigli(a|e|etta|ette) borracc(ia|e) (prima|seconda|terza)-bottiglia`,
   },
 };

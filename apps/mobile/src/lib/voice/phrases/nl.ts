@@ -11,7 +11,7 @@ export const nl: PhraseTable = {
     refusal: `
       niet geen nooit zonder morgen gisteren straks later moet zal behalve
       paar met-me water-op-het per-dag elke-dag zijn-op is-op klaar-met
-      zet-(|het-)water het-weer hoe-laat nu-af`,
+      zet-(|het-)water het-weer hoe-laat nu-af water-bij-(me|mij)`,
     question: `
       hoe hoeveel wat waar wanneer welke of toon laat-zien zien vertel geef
       geven weten heb-je`,
@@ -23,7 +23,8 @@ export const nl: PhraseTable = {
       (kunt|wilt)-u (kunnen|zullen)-we`,
     water: `
       water (kraan|mineraal|bron|drink|bruis)water waterinname wat-water
-      water-bij (glas|glazen|glaasje)-water-op`,
+      water-bij (glas|glazen|glaasje|glaasjes|beker|bekers)-water-op
+      fles(|sen|je|jes)-water-op watertje(|s) nog-een-water`,
     waterDetail: `
       extra ander meer ongeveer zo'n circa groot grote klein(|e) vol(|le) heel
       hele koud warm lauw plat beetje met-citroen bruisend gewoon flink(|e)
@@ -38,7 +39,9 @@ export const nl: PhraseTable = {
       zet-(de|mijn)-(trainingstimer|workouttimer|training|workout)(|-timer)-aan
       sport trainingsprogramma ochtendtraining oefenprogramma sportprogramma
       oefenen fitness beweging bewegen trainingsschema sporttimer
-      sportoefeningen`,
+      sportoefeningen krachttraining cardio yoga pilates stretchen
+      rekoefeningen
+      (training|workout|oefeningen)(|-van-vandaag|-maar|-even)-aan`,
     summary: `
       (|dag)(overzicht|samenvatting|rapport|verslag) voortgang status
       (|tussen)stand samen samenvatten statistieken ervoor hoe-doe-ik update
@@ -49,16 +52,17 @@ export const nl: PhraseTable = {
     today: 'vandaag dag dagelijkse tot-nu-toe',
     add: `
       voeg toevoegen erbij plus er-(|even-|maar-|nog-)bij water-bij bijzetten
-      in-(mijn|het)-logboek erin in-(mijn|het)-dagboek`,
+      in-(mijn|het)-logboek erin in-(mijn|het)-dagboek gooi-er tel optellen`,
     record: `
       log loggen noteer noteren registreer registreren markeer markeren vink
-      afvinken afgevinkt schrijf opschrijven bijschrijven tel voer invoeren
+      afvinken afgevinkt schrijf opschrijven bijschrijven voer invoeren
       vastleggen leg boek sla opslaan streep aanvinken bijhouden houd hou
-      invullen vastgelegd bevestig afstrepen optellen`,
+      invullen vastgelegd bevestig afstrepen`,
     drank: `
-      gedronken dronk opgedronken gehad genomen drink-nu
-      (glas|glazen|glaasje)-water-op achterover-geslagen binnen weggedronken
-      weggewerkt`,
+      gedronken dronk opgedronken gehad genomen drink-nu achterover-geslagen
+      binnen weggedronken weggewerkt
+      (glas|glazen|glaasje|glaasjes|beker|bekers)-water-op
+      fles(|sen|je|jes)-water-op`,
     took: 'ingenomen geslikt gedaan nam slikte check',
     finished: 'leeggedronken',
     start: `
@@ -66,7 +70,8 @@ export const nl: PhraseTable = {
       klaar-(om|voor) we-gaan
       zet-(de|mijn)-(trainingstimer|workouttimer|training|workout)(|-timer)-aan
       aanzetten aan-de-slag activeer lanceer aan-de-gang kom-op ga-nu openen
-      activeren aan-het-werk`,
+      activeren aan-het-werk ik-ga-beginnen
+      (training|workout|oefeningen)(|-van-vandaag|-maar|-even)-aan`,
     now: 'nu meteen',
     preposition: 'na tijdens',
     circumstance: `
@@ -134,7 +139,11 @@ export const nl: PhraseTable = {
   containers: {
     250: `
       glas glazen glaasje(|s) beker(|s|tje) kop(|pen|je|jes) mok
-      (glas|glazen|glaasje)-water-op`,
-    500: 'fles(|sen|je|jes) bidon(|s)',
+      (glas|glazen|glaasje|glaasjes|beker|bekers)-water-op watertje(|s)
+      nog-een-water (eerste|tweede)-glas
+      (mijn|het)-(derde|vierde|vijfde|zesde)-glas`,
+    500: `
+      fles(|sen|je|jes) bidon(|s) fles(|sen|je|jes)-water-op
+      (eerste|tweede|mijn-derde)-fles`,
   },
 };

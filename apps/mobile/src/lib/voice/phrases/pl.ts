@@ -18,7 +18,7 @@ export const pl: PhraseTable = {
     request: `
       proszę poproszę (|czy-)(możesz|mógłbyś|mogłabyś|możemy)
       (zapiszesz|oznaczysz|zanotujesz|wpiszesz|dodasz|włączysz|odpalisz)`,
-    water: 'wod(a|y|ę|zie) wodą nawodnieni(e|a)',
+    water: 'wod(a|y|ę|zie) wodą nawodnieni(e|a) jeszcze-jedn(a|ą)-wod(a|ę)',
     waterDetail: `
       trochę kolejn* około jakieś mniej-więcej duż(a|ą|e|y|ej|ych)
       mał(a|ą|e|y|ej) cał(a|ą|y) pełn(a|ą|e) zimn* ciepł* mineraln*
@@ -31,7 +31,8 @@ export const pl: PhraseTable = {
     workout: `
       trening(|u|iem|i) treningow* ćwiczeni(a|e) ćwiczeń (|po)ćwiczyć
       (|po)trenować (|po)ćwiczmy ćwiczymy trenujemy (|po)trenujmy sesj(a|ę)
-      workout kolejny-trening`,
+      workout kolejny-trening trening-siłowy (c|k)ardio jog(a|ę|i) pilates
+      rozciągani(e|a) ćwiczeniami sesji gimnastyk(a|ę|i)`,
     summary: `
       podsum(uj|owanie|ować|owania) postęp(|y|ów) raport bilans status
       statystyki przegląd streść streszczenie zestawienie stan sytuacja`,
@@ -60,7 +61,7 @@ export const pl: PhraseTable = {
       gotow(y|a) (|po)ćwiczmy ćwiczymy trenujemy (|po)trenujmy zróbmy lecimy
       jedziemy ruszamy bierzmy-się do-dzieła rozpoczęcie uruchamiam odpalamy
       odpalam chodźmy idziemy idę chodź aktywuj wystartować ruszajmy
-      zabierajmy-się włączysz odpalisz`,
+      zabierajmy-się włączysz odpalisz włączam startuję ruszam`,
     now: 'teraz',
     preposition: 'po przed podczas przy o',
     circumstance: `
@@ -134,7 +135,11 @@ export const pl: PhraseTable = {
   },
   containers: {
     250: `
-      szklan(ka|kę|ki|ek|eczkę)(|-po) kub(ek|ki|ka|ków)(|-po) filiżank(a|ę|i)`,
-    500: 'butel(ka|kę|ki|ek|eczkę)(|-po) bidon(|y|u)',
+      szklan(ka|kę|ki|ek|eczkę)(|-po) kub(ek|ki|ka|ków)(|-po) filiżank(a|ę|i)
+      jeszcze-jedn(a|ą)-wod(a|ę) szklaneczk(a|i) kubecz(ek|ki|ka)
+      (pierwszą|drugą|trzecią|czwartą|piątą|szóstą)-szklankę`,
+    500: `
+      butel(ka|kę|ki|ek|eczkę)(|-po) bidon(|y|u) buteleczk(a|i)
+      (pierwszą|drugą|trzecią)-butelkę`,
   },
 };

@@ -12,7 +12,7 @@ export const pt: PhraseTable = {
       não nunca nem sem amanhã ontem exceto exceção menos tenho-(que|de) vou
       às-(duas|três|quatro|cinco|seis|sete|oito|nove|dez) uns-copos
       umas-garrafas que-dia às por-dia todo-dia vitaminas-(a|e) mais-tarde
-      tempo-hoje previsão que-horas inici(a|ar)-sessão`,
+      tempo-hoje previsão que-horas inici(a|ar)-sessão uma-hora`,
     question: `
       quant(o|a|os|as) qual quais quando onde o-que será
       como-(está|estão|estou|tá|tô|vai|foi|anda|ando|é|eu|me) mostr(a|e|ar)
@@ -22,7 +22,7 @@ export const pt: PhraseTable = {
     request: `
       por-favor (se-faz|faz)-favor por-gentileza pode(|s|ria|rias|mos) podia
       consegue(|s) dá-(para|pra) será-que-(|você-)(pode|podes|poderia|dá)`,
-    water: 'água aguinha hidratação dágua',
+    water: 'água aguinha hidratação dágua mais-uma-(água|aguinha)',
     waterDetail: `
       outr(o|a|os|as) mais pouco pouquinho uns umas cerca aproximadamente
       mais-ou-menos grande(|s) pequen(o|a) chei(o|a|os) inteir(o|a) gelada
@@ -35,7 +35,9 @@ export const pt: PhraseTable = {
       (suplementos|vitaminas)-(ok|em-dia) remédios`,
     workout: `
       treino treinamento treinar exercício(|s) exercitar malhar malhação
-      sessão workout ginástica atividade-física`,
+      sessão workout ginástica atividade-física musculação cardio (i|y)oga
+      pilates alongamento(|s) treino-de-força
+      (põe|bota|coloca)-(o|meu|o-meu)-treino`,
     summary: `
       resum(o|e|a|ir) progresso balanço relatório status panorama estatísticas
       situação como-(|eu-)(estou|tô|vou|fui) visão-geral desempenho resultados
@@ -45,11 +47,11 @@ export const pt: PhraseTable = {
     today: 'hoje dia diári(o|a|os|as)',
     add: `
       (adicion|acrescent|som|junt|bot)(a|e|ar) coloc(a|ar) coloque põe ponha
-      inclu(i|a|ir)`,
+      inclu(i|a|ir) cont(a|e) guard(a|e|ar)`,
     record: `
       (registr|regist|anot|apont|salv|confirm)(a|e|ar) marc(a|ar) marque
-      lanç(a|ar) contabiliza d(á|ar)-baixa-n(os|as) guard(a|e|ar) insere
-      insira inserir cont(a|e) lance assinal(a|e|ar) comput(a|e) marcad(os|as)
+      lanç(a|ar) contabiliza d(á|ar)-baixa-n(os|as) insere insira inserir
+      lance assinal(a|e|ar) comput(a|e) marcad(os|as)
       deixa-(anotado|registrado) escrev(e|a) contabiliz(e|ar) dá-(|um-)check
       checa tica`,
     drank: `
@@ -65,7 +67,8 @@ export const pt: PhraseTable = {
       ativ(a|e|ar) lig(a|ar|ue) bora vamos hora pront(o|a)-(para|pra|pro)
       d(á|ê|ar)-(início|play|start) partiu começando iniciando solta dispara
       aciona põe-a-contar vamo inici(a|ar)-sessão-de a-contar comecemos
-      arranque dispare acione preparad(o|a) lança-o manda-ver`,
+      arranque dispare acione preparad(o|a) lança-o manda-ver inici(o|amos)
+      (põe|bota|coloca)-(o|meu|o-meu)-treino`,
     now: 'agora',
     preposition: 'depois antes durante após',
     circumstance: `
@@ -85,7 +88,8 @@ export const pt: PhraseTable = {
       físic(o|a) a-toma faz faça deixa no-total põe-o-(cronómetro|cronômetro)
       a-propósito de-novo outra-vez novamente faz-pouco recentemente
       rapidamente lanche meio-dia matina(l|is) noturn(o|os) físicos programa
-      histórico controle contagem acompanhamento ajuda estamos sendo são`,
+      histórico controle contagem acompanhamento ajuda estamos sendo são
+      há-uma-hora`,
     article: 'um uma',
     and: 'e',
     each: 'cada',
@@ -95,7 +99,7 @@ export const pt: PhraseTable = {
     0: 'zero',
     0.25: 'quarto(|s)',
     0.5: 'meio meia metade',
-    2: 'dois duas',
+    2: 'dois duas par-de',
     3: 'três',
     4: 'quatro',
     5: 'cinco',
@@ -140,7 +144,10 @@ export const pt: PhraseTable = {
     1000: 'litro(|s) litrinho',
   },
   containers: {
-    250: 'cop(o|os|inho|inhos|ão) xícara(|s) caneca(|s) chávena(|s)',
-    500: 'garraf(a|as|inha|inhas) squeeze',
+    250: `
+      cop(o|os|inho|inhos|ão) xícara(|s) caneca(|s) chávena(|s)
+      mais-uma-(água|aguinha)
+      (primeiro|segundo|terceiro|quarto|quinto|sexto)-copo`,
+    500: 'garraf(a|as|inha|inhas) squeeze (primeira|segunda|terceira)-garrafa',
   },
 };

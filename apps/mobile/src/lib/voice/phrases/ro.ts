@@ -14,13 +14,13 @@ export const ro: PhraseTable = {
       (am|mai-am)-de-(băut|luat) de-băut de-luat a-(băut|luat) au-(băut|luat)
       pe-zi în-fiecare-zi
       la-(fiert|flori|plante|frigider|supă|ciorbă|aluat|orez|cumpărături|lista)
-      vitaminele-(a|e) vremea ceasul`,
+      vitaminele-(a|e) vremea ceasul cum-e(|ste)-vremea`,
     question: `
       cât(|ă|e) câți cum ce care când unde dacă oare arată arăți spune spui
       zi-mi dă-mi afișează`,
     greeting: 'salut hei bună deci păi da bine mulțumesc mersi',
     request: '(te|vă)-rog poți puteți ai-putea putem',
-    water: 'apă apa apei hidratare',
+    water: 'apă apa apei hidratare încă-o-apă',
     waterDetail: `
       niște puțină încă alt(|ă|e) cam vreo aproximativ mar(e|i) mic(|ă|i)
       plin(|ă) întreg întreagă rece caldă plată minerală consum(|ul)
@@ -32,7 +32,8 @@ export const ro: PhraseTable = {
       tablete(|le)`,
     workout: `
       antrenament(|ul|ului) antren(ez|ăm) exerciții(|le) sport sesiune(|a)
-      workout(|-ul) mișcare gimnastic(ă|a) să-ne-antrenăm fitness ședinț(a|ă)`,
+      workout(|-ul) mișcare gimnastic(ă|a) să-ne-antrenăm fitness ședinț(a|ă)
+      cardio yoga pilates stretching(|ul) antrenament(|ul)-de-forță`,
     summary: `
       rezumat(|ul) rezumă sumar(|ul) progres(|ul) raport(|ul) bilanț(|ul)
       situația status(|ul) statistici(|le) recapitul* rezultate(|le) stadiul
@@ -41,11 +42,11 @@ export const ro: PhraseTable = {
       stau merge descurc descurcat decurge rămas obiectiv(|ul) destulă
       suficientă mers atins`,
     today: 'azi astăzi zi ziua zilei zilnic(|e)',
-    add: 'adaug(|ă|i) adăuga(|ți) pune pui plus',
+    add: 'adaug(|ă|i) adăuga(|ți) pune pui plus contorizează',
     record: `
       (not|înregistr|marc|bif|salv)(ează|ezi|ez|a|ați) march(ează|ezi|ez)
-      trece treci scrie confirmă consemnează contorizează introdu ține-minte
-      consemnezi loghează însemnează`,
+      trece treci scrie confirmă consemnează introdu ține-minte consemnezi
+      loghează însemnează`,
     drank: 'băut(|ă|e) consumat(|ă) dat-pe-gât terminat-de-băut',
     took: 'luat(|e) înghițit administrate gata bifate',
     finished: 'terminat golit',
@@ -70,7 +71,7 @@ export const ro: PhraseTable = {
       fizic(|e) nutritive asta fac apropo din-nou iar recent repede
       ca-de-obicei acum-puțin-timp amiază după-amiază istoric(|ul) contor(|ul)
       rutina planul doza dozele nostru fiind îți acest(|ea) această chiar
-      toată totul administrarea`,
+      toată totul administrarea la-(total|totalul|jurnal|jurnalul|evidență)`,
     article: 'un o',
     and: 'și',
     each: 'a-câte de-câte fiecare',
@@ -116,9 +117,14 @@ export const ro: PhraseTable = {
     29.57: '(|de-)unci(e|i)',
     100: 'decilitr(u|i)',
     1000: 'litr(u|i)',
+    1500: 'litru-(jumătate|jumate)',
+    2500: 'doi-litri-(jumătate|jumate)',
   },
   containers: {
-    250: 'pahar(|e|ul) păhărel can(ă|a) căni ceașcă',
-    500: 'sticl(ă|e|a|uță)',
+    250: `
+      pahar(|e|ul) păhărel can(ă|a) căni ceașcă încă-o-apă păhărele căniț(ă|e)
+      cești primul-pahar al-(doilea|treilea|patrulea|cincilea|șaselea)-pahar`,
+    375: 'pahar-jumate',
+    500: 'sticl(ă|e|a|uță) sticluțe (prima|a-doua|a-treia)-sticlă',
   },
 };

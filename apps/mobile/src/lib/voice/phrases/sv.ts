@@ -11,9 +11,11 @@ export const sv: PhraseTable = {
     refusal: `
       inte ej ingen inget inga aldrig utan imorgon i-morgon igår i-går senare
       ska måste utom förutom med-mig tog-(med|av) tagit-med (om|per)-dag(|en)
-      varje-dag (dra|ta)-av (d|c|b|a|e)-vitaminer väd(er|ret) klockan`,
+      varje-dag (dra|ta)-av (d|c|b|a|e)-vitaminer väd(er|ret) klockan
+      du-(drack|tog|har-druckit|har-tagit)`,
     question: `
-      hur vad var när vilk(en|et|a) om visa berätta ge se veta har-du`,
+      hur vad var när vilk(en|et|a) om visa berätta ge se veta har-du
+      hur-(mycket|många)`,
     opener: 'har-jag är (drack|tog)-jag',
     greeting: 'hej hallå okej så ja öh god-morgon',
     request: `
@@ -21,7 +23,7 @@ export const sv: PhraseTable = {
       vänligen`,
     water: `
       vatten vattnet (kran|mineral|bubbel|is)vatten vattenintag(|et)
-      vattenlogg(|en)`,
+      vattenlogg(|en) ett-vatten-till`,
     waterDetail: `
       lite mer extra ytterligare ungefär cirka ca typ runt stor(|t|a)
       lite(t|n) små hel(|t|a) full(|t) kallt varmt ljummet kolsyrat vanligt
@@ -35,7 +37,9 @@ export const sv: PhraseTable = {
       träning(|en) träna (|tränings)pass(|et) workout(|en) övningar(|na)
       träningstimer(|n) träningsprogram(|met) sätt-på-träningstimern tränar-vi
       tränar träningsklockan morgonpass(|et) motion(|era) övning(|en)
-      träningsrutin(|en) träningssession(|en) gympa(|n) motionspass(|et)`,
+      träningsrutin(|en) träningssession(|en) gympa(|n) motionspass(|et)
+      (styrke|konditions|yoga)(träning|träningen|pass|passet) yoga(|n) pilates
+      stretching(|en)`,
     summary: `
       (|dags)(sammanfattning|översikt|rapport|status)(|en) sammanfatta
       summer(a|ing) framsteg överblick statistik lägesrapport ligger-jag
@@ -44,10 +48,10 @@ export const sv: PhraseTable = {
       går gått gick ser ut kvar mål(|et) vattenmål(|et) tillräckligt läget
       nått klarar`,
     today: 'idag dag dagen dagens dagliga hittills',
-    add: 'lägg(|a) addera plus',
+    add: 'lägg(|a) addera plus släng-in räkna',
     record: `
       logga registrera notera anteckna skriv(|a) markera bocka checka kryssa
-      pricka spara för-in bokför fyll-i räkna bekräfta stryk-av registrerat`,
+      pricka spara för-in bokför fyll-i bekräfta stryk-av registrerat`,
     drank: `
       drack druckit drack-jag tog tagit tog-jag svalt svepte (fått|fick)-i-mig
       hällde-i-mig klunkade dricker-(|just-)nu`,
@@ -121,7 +125,9 @@ export const sv: PhraseTable = {
     1000: 'liter(|s)',
   },
   containers: {
-    250: 'glas(|et) kopp(|ar) mugg(|ar)',
-    500: 'flask(a|an|or)',
+    250: `
+      glas(|et) kopp(|ar) mugg(|ar) ett-vatten-till
+      (första|andra|tredje|fjärde|femte|sjätte)-glas(|et)`,
+    500: 'flask(a|an|or) (första|andra|tredje)-flaska(|n)',
   },
 };

@@ -21,7 +21,7 @@ export const tr: PhraseTable = {
       başlayabilir-miyiz rica-etsem
       (ekler|kaydeder|yazar|işaretler|başlatır)misin açar-mısın(|ız)
       başlayalım-mı`,
-    water: 'su suyu(|m|mu|ma) suya',
+    water: 'su suyu(|m|mu|ma) suya bir-su-daha',
     waterDetail: `
       biraz daha yaklaşık kadar büyük küçük koca dolu dolusu tam soğuk ılık
       sıcak sade tane tüketim* tüketimime buz-gibi buzlu limonlu kocaman
@@ -35,7 +35,8 @@ export const tr: PhraseTable = {
     workout: `
       (antrenman|antreman|idman)(|ı|a|ım|ımı|ıma|ını)
       egzersiz(|i|e|imi|ime|ini|leri|lere) spor(|u|a|umu)
-      (hadi|haydi)-(antrenmana|spora|egzersize) egzersizlerim(i|e) workout(|u)`,
+      (hadi|haydi)-(antrenmana|spora|egzersize) egzersizlerim(i|e) workout(|u)
+      ağırlık kardiyo(|ya|yu) yoga(|ya|yı) pilates(|e|i) esneme(|ye|yi)`,
     summary: `
       özet* rapor* durum* durumdayım ilerleme* istatistik* gidiyorum
       değerlendir* gidişat* ne-alemde(|yim) sonuçlar*`,
@@ -52,7 +53,9 @@ export const tr: PhraseTable = {
       (kaydeder|kaydedebilir|yazar|yazabilir|girer|girebilir|işaretler|işaretleyebilir)-misin(|iz)
       geç kaydı girişi not-düş (ekler|kaydeder|yazar|işaretler)misin ilave-et
       tikle`,
-    drank: 'içtim içildi içtiğim(|i) tükettim içmiştim',
+    drank: `
+      içtim içildi içtiğim(|i) tükettim içmiştim içip-bitirdim kafaya-diktim
+      yudumladım`,
     took: `
       aldım alındı aldığımı alınmış yuttum kullandım tamamlandı tamamdır
       (takviye|vitamin)ler(|im)-tamam almış-olarak aldık tamamladım`,
@@ -63,7 +66,7 @@ export const tr: PhraseTable = {
       yapalım zamanı vakti hazırım geçelim başlatırmısın açar-mısın(|ız)
       başlayalım-mı başlatıyorum başlayabiliriz
       (hadi|haydi)-(antrenmana|spora|egzersize) başlatıver başlatsın
-      etkinleştir`,
+      etkinleştir başlayayım`,
     now: 'şimdi hemen',
     preposition: 'saat',
     postposition: 'sonra önce sırasında',
@@ -120,7 +123,9 @@ export const tr: PhraseTable = {
     1000: 'litre(|lik)',
   },
   containers: {
-    250: 'bardak(|lık) bardağı kupa fincan su-bardağı',
-    500: 'şişe(|si|lik) matara',
+    250: `
+      bardak(|lık) bardağı kupa fincan su-bardağı bir-su-daha
+      (ilk|ikinci|üçüncü|dördüncü|beşinci|altıncı)-bardak`,
+    500: 'şişe(|si|lik) matara (ilk|ikinci|üçüncü)-şişe',
   },
 };

@@ -11,11 +11,11 @@ export const vi: PhraseTable = {
     refusal: `
       đừng chẳng sẽ sắp định mai hôm-qua tối-qua nhắc cần phải nên trừ quên
       mua xóa hủy dừng (chưa|không|muốn|hãy|đi|nhớ)-uống không-(ghi|thêm|tập)
-      vitamin-(a|e) (anh|em|chị|cô|bạn)-ấy lát-nữa (đã|vừa)-hết nước-(đi|ngọt)
+      vitamin-(a|e) (anh|em|chị|cô|bạn)-ấy lát-nữa (đã|vừa)-hết
       bạn-(đã|vừa|uống) cho-(tôi|mình|em)-(một|xin)
-      (em|anh|chị|bạn)-(tôi|mình|tớ)
-      (vitamin|bổ-sung|thuốc|chức-năng|thuốc-bổ)-đi mỗi-ngày một-ngày
-      hằng-ngày dùng-hết-vitamin tối-nay thời-tiết mấy-giờ đã-dùng-hết-vitamin`,
+      (em|anh|chị|bạn)-(tôi|mình|tớ) mỗi-ngày một-ngày hằng-ngày
+      dùng-hết-vitamin tối-nay thời-tiết mấy-giờ đã-dùng-hết-vitamin nước-ngọt
+      thôi-tập`,
     question: `
       chưa không bao-nhiêu mấy thế-nào ra-sao sao gì đâu nào à hả nhỉ xem biết
       hiển-thị`,
@@ -23,18 +23,21 @@ export const vi: PhraseTable = {
     request: `
       hãy vui-lòng làm-ơn xin giúp giùm dùm hộ có-thể được-không
       (giúp|giùm|hộ|cho)-(tôi|mình|em)-không được-chứ`,
+    urging: 'đi thôi (đi|thôi|luôn|ngay)-nào nhé nha nhá hen nghen',
+    pastMarker: 'đã vừa mới rồi xong nãy ban-nãy lúc-nãy vừa-rồi',
     water: 'nước nước-nữa nước-uống nước-(lọc|khoáng|suối)(|-nữa)',
     waterDetail: `
       khoảng tầm chừng chút ít lớn to nhỏ đầy lạnh ấm mát trắng lượng đun-sôi
-      nguội cỡ đúng tinh-khiết nóng bự`,
+      nguội cỡ đúng tinh-khiết nóng bự đầu-tiên`,
     supplements: `
       (|thực-phẩm-|thuốc-|viên-|chất-|viên-uống-)bổ-sung thực-phẩm-chức-năng
       thuốc-bổ vitamin thuốc tpcn (bổ-sung|vitamin|chức-năng|thuốc-bổ)-xong
-      supplement(|s) thực-phẩm-(bổ-sung|chức-năng)-xong`,
+      supplement(|s) thực-phẩm-(bổ-sung|chức-năng)-xong viên-nang
+      các-viên-(thuốc|uống|vitamin)`,
     workout: `
-      tập (bài|buổi|luyện)-tập tập-luyện thể-dục workout
-      tập-(|luyện-|thể-dục-)(thôi|nào) vào-(|bài-|buổi-)tập bài-thể-dục
-      thể-thao vận-động`,
+      tập (bài|buổi|luyện)-tập tập-luyện thể-dục workout vào-(|bài-|buổi-)tập
+      bài-thể-dục thể-thao vận-động tập-(tạ|gym) cardio yoga pilates giãn-cơ
+      tập-(|luyện-|thể-dục-)(thôi|nào|đi|thôi-nào|đi-nào)`,
     summary: `
       tóm-tắt tổng-(kết|quan|hợp) báo-cáo tiến-(độ|trình|triển) tình-hình
       thống-kê kết-quả`,
@@ -50,27 +53,26 @@ export const vi: PhraseTable = {
     took: `
       (đã|vừa|mới)-dùng dùng-(xong|rồi) hoàn-thành
       (bổ-sung|vitamin|chức-năng|thuốc-bổ)-xong
-      thực-phẩm-(bổ-sung|chức-năng)-xong`,
+      thực-phẩm-(bổ-sung|chức-năng)-xong (|đã-|vừa-|mới-)dùng-đủ`,
     finished: 'cạn',
     start: `
-      bắt-đầu khởi-động mở bật (đến|tới)-giờ sẵn-sàng
-      tập-(|luyện-|thể-dục-)(thôi|nào) vào-(|bài-|buổi-)tập bắt-đầu-nào
-      bấm-giờ`,
+      bắt-đầu khởi-động mở bật (đến|tới)-giờ sẵn-sàng vào-(|bài-|buổi-)tập
+      bắt-đầu-nào bấm-giờ tập-(|luyện-|thể-dục-)(thôi|nào|đi|thôi-nào|đi-nào)`,
     now: 'ngay-bây-giờ',
     preposition: 'lúc sau-khi trước-khi trong-khi',
     circumstance: `
       (sau|trước)-(bữa|khi-ăn|khi-tập|buổi-tập|khi-chạy-bộ|khi-đi-bộ|khi-ngủ-dậy|khi-thức-dậy|khi-đi-ngủ)
-      ở-(công-ty|nhà|văn-phòng|phòng-gym)`,
+      ở-(công-ty|nhà|văn-phòng|phòng-gym)
+      (tập|ăn|chạy|chạy-bộ|đi-bộ|ăn-sáng|ăn-trưa|ăn-tối|ăn-cơm)-xong ngủ-dậy`,
     with: 'cùng',
     link: 'của các những loại',
     filler: `
-      tôi mình em anh chị tớ tui bạn đã vừa mới rồi xong hết được lại là rằng
-      cho vào nhé nha ạ đi thôi luôn ngay bây-giờ nãy hồi tất-cả toàn-bộ
-      đầy-đủ muốn buổi sáng trưa chiều tối bữa trong nhật-ký
-      (hẹn|bấm|đếm|tính)-giờ đồng-hồ bộ tiếp-theo chúng-(ta|mình) ta đây đó nè
-      nhá á ban-nãy lúc-nãy ứng-dụng sổ hôm nhanh kế-tiếp chương-trình cả việc
-      vô nhân-tiện như-thường-lệ lần-nữa vừa-rồi xíu liều lịch-sử theo-dõi thì
-      cũng hen nghen đấy kìa cái phần phiên lên xuống`,
+      tôi mình em anh chị tớ tui bạn hết được lại là rằng cho vào ạ luôn ngay
+      bây-giờ hồi tất-cả toàn-bộ đầy-đủ muốn buổi sáng trưa chiều tối bữa
+      trong nhật-ký (hẹn|bấm|đếm|tính)-giờ đồng-hồ bộ tiếp-theo
+      chúng-(ta|mình) ta đây đó nè á ứng-dụng sổ hôm nhanh kế-tiếp
+      chương-trình cả việc vô nhân-tiện như-thường-lệ lần-nữa xíu liều lịch-sử
+      theo-dõi thì cũng đấy kìa cái phần phiên lên xuống`,
     and: 'và rưỡi lẻ linh với',
     each: 'mỗi',
     point: 'phẩy chấm không-(phẩy|chấm)',
