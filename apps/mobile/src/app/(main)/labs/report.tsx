@@ -1,0 +1,1 @@
+export { LabReportScreen as default } from '@/components/labs/lab-report-screen';
