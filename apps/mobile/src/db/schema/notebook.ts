@@ -1,4 +1,5 @@
 import { index, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { journalKinds } from '@/lib/journal/journal-entry';
 import { rowId } from './columns';
 
 export const labResults = sqliteTable('labResults', {
@@ -15,7 +16,7 @@ export const journalEntries = sqliteTable(
   'journalEntries',
   {
     id: rowId(),
-    kind: text({ enum: ['daily', 'dream'] }).notNull(),
+    kind: text({ enum: journalKinds }).notNull(),
     date: text().notNull(),
     gratitude: text(),
     reflection: text(),
