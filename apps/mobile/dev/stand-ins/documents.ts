@@ -6,9 +6,10 @@ export const documents: Documents = {
     const href = URL.createObjectURL(new Blob([json]));
     Object.assign(document.createElement('a'), { href, download }).click();
   },
-  async pick() {
+  async pick(maxBytes) {
     const file = await pickFile('.json');
-    return file && { bytes: file.size, text: () => file.text() };
+    if (!file) return 'canceled';
+    return file.size > maxBytes ? 'tooLarge' : { text: await file.text() };
   },
   clear() {},
 };

@@ -1,14 +1,11 @@
-export interface PickedDocument {
-  bytes: number;
-  text(): Promise<string>;
-}
+export type PickedDocument = { text: string } | 'tooLarge' | 'canceled';
 
 /** Files that leave or enter the app. */
 export interface Documents {
   /** Offers a JSON file through the share sheet. */
   share(fileName: string, json: string): Promise<void>;
-  /** Null when the user cancels. */
-  pick(): Promise<PickedDocument | null>;
-  /** Removes the copies that sharing and picking left behind. */
+  /** Reads a file that the user chooses, and keeps no copy of it. */
+  pick(maxBytes: number): Promise<PickedDocument>;
+  /** Removes the files that sharing left behind. */
   clear(): void;
 }

@@ -3,15 +3,20 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSettings, useUpdateSettings } from '@/hooks/use-settings';
+import { useFormats } from '@/i18n/use-language';
+import { glucoseUnits } from '@/lib/settings/settings';
 import { ChoiceRow } from '../ui/choice-sheet';
 import { Row } from '../ui/row';
 import { Screen } from '../ui/screen';
 import { ScrollBody } from '../ui/scroll-body';
 import { Section } from '../ui/section';
 import { languageChoice, phaseChoice, unitsChoice } from './choices';
+import { DataSection } from './data-section';
+import { RemindersSwitch } from './reminders-switch';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
+  const formats = useFormats();
   const settings = useSettings();
   const update = useUpdateSettings();
 
@@ -35,6 +40,23 @@ export function SettingsScreen(): ReactNode {
             onChange={(units) => update({ units })}
           />
         </View>
+        <Section title={t('settings.tracking')}>
+          <Row
+            title={t('settings.waterGoal.title')}
+            value={t('settings.waterGoal.amount', {
+              amount: formats.number(settings.waterGoal_ml),
+            })}
+            onPress={() => router.push('/settings/water-goal')}
+          />
+          <ChoiceRow
+            label={t('settings.glucoseUnit')}
+            options={glucoseUnits.map((value) => ({ value, label: value }))}
+            value={settings.glucoseUnit}
+            onChange={(glucoseUnit) => update({ glucoseUnit })}
+          />
+          <RemindersSwitch />
+        </Section>
+        <DataSection />
         <Section title={t('settings.about')}>
           <Row
             title={t('phases.guide.title')}
@@ -43,6 +65,10 @@ export function SettingsScreen(): ReactNode {
           <Row
             title={t('notice.title')}
             onPress={() => router.push('/notice')}
+          />
+          <Row
+            title={t('settings.credits.title')}
+            onPress={() => router.push('/settings/credits')}
           />
         </Section>
       </ScrollBody>
