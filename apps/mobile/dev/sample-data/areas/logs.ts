@@ -41,7 +41,7 @@ function entriesOf(day: Day, daysAgo: number): NewEntry[] {
   });
 
   const entries = drinks
-    .slice(0, daysAgo === 0 ? 3 : 4 + upTo(3, 1))
+    .slice(0, daysAgo === 0 ? 3 : 4 + upTo(3, 7))
     .map(({ time, value }) => entry('water', time, { value }));
 
   if (daysAgo % 11 !== 4)

@@ -1,18 +1,17 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useFormats } from '@/i18n/use-language';
 import { toggleWeekday } from '@/lib/routines/weekdays';
 import { weekdaysFromMonday } from '@/lib/time/days';
 import { Field, type BoundFieldProps } from '../forms/field';
-import { Chip } from '../ui/chip';
+import { Text } from '../ui/text';
 
 export function WeekdaysField<Typed extends FieldValues, Clean>({
   control,
   name,
   label,
 }: BoundFieldProps<Typed, Clean>): ReactNode {
-  const formats = useFormats();
   const { field, fieldState } = useController({ control, name });
   const days: number[] = field.value;
 
@@ -21,19 +20,46 @@ export function WeekdaysField<Typed extends FieldValues, Clean>({
       <View
         role="group"
         aria-label={label}
-        className="flex-row flex-wrap gap-2"
+        className="flex-row flex-wrap justify-between gap-0.5"
       >
         {weekdaysFromMonday.map((weekday) => (
-          <Chip
+          <WeekdayToggle
             key={weekday}
-            role="checkbox"
-            label={formats.weekday(weekday, 'shortWeekday')}
-            spokenLabel={formats.weekday(weekday, 'weekday')}
+            weekday={weekday}
             isOn={days.includes(weekday)}
             onPress={() => field.onChange(toggleWeekday(days, weekday))}
           />
         ))}
       </View>
     </Field>
+  );
+}
+
+interface WeekdayToggleProps {
+  weekday: number;
+  isOn: boolean;
+  onPress(): void;
+}
+
+/** Narrower than a Chip, so that a week fits on one line. */
+function WeekdayToggle({
+  weekday,
+  isOn,
+  onPress,
+}: WeekdayToggleProps): ReactNode {
+  const formats = useFormats();
+
+  return (
+    <Pressable
+      role="checkbox"
+      aria-label={formats.weekday(weekday, 'weekday')}
+      aria-checked={isOn}
+      onPress={onPress}
+      className={`min-h-11 min-w-11 items-center justify-center rounded-full px-1 active:opacity-70 ${isOn ? 'bg-ink' : 'bg-fill'}`}
+    >
+      <Text variant="badge" tone={isOn ? 'canvas' : 'ink'}>
+        {formats.weekday(weekday, 'shortWeekday')}
+      </Text>
+    </Pressable>
   );
 }
