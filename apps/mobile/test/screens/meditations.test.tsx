@@ -1,5 +1,6 @@
 import { meditations } from '@lovage/content/wellness';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { createI18n } from '@/i18n/create-i18n';
 import { launch, returnAfter } from '../support/launch';
 import { control, tap } from '../support/user';
 
@@ -17,7 +18,7 @@ async function listenFor(seconds) {
 
 it('plays the meditation chosen from the list', async () => {
   const { audio } = await launch('/meditations');
-  await tap(/^Riding out a craving.*5 min$/);
+  await tap(/^Riding out a craving, 5 min/);
   await tap('Play');
 
   expect(audio.player).toMatchObject({
@@ -61,6 +62,19 @@ it('captions in the app’s language', async () => {
 
   expect(screen.getByText('Willkommen.')).toBeOnTheScreen();
   text.restore();
+});
+
+it('keeps the screen awake for someone who follows the captions', async () => {
+  const { device } = await launch(breath, { settings: { lang: 'de' } });
+  await tap(createI18n('de').t('meditations.play'));
+
+  expect(device.isKeptAwake).toBe(true);
+});
+
+it('lets the screen sleep for someone who follows the voice', async () => {
+  const { device } = await listenFor(10);
+
+  expect(device.isKeptAwake).toBe(false);
 });
 
 it('pauses', async () => {

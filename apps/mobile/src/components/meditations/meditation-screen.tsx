@@ -3,23 +3,22 @@ import { meditations, type Meditation } from '@lovage/content/wellness';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useMeditationPlayer } from '@/hooks/meditations/use-meditation-player';
+import { useKeepAwake } from '@/hooks/use-keep-awake';
 import { useLanguage } from '@/i18n/use-language';
 import { captionAt } from '@/lib/meditations/timeline';
 import { Banner } from '../ui/banner';
 import { GoneScreen } from '../ui/gone-screen';
 import { Icon } from '../ui/icon';
 import { Screen } from '../ui/screen';
-import { ScrollBody } from '../ui/scroll-body';
+import { FullHeightBody } from '../ui/full-height-body';
 import { Text } from '../ui/text';
 import { tintClasses } from '../ui/tile';
 import { MeditationNotes } from './meditation-notes';
 import { pictureOf } from './meditation-picture';
 import { PlaybackButtons } from './playback-buttons';
 import { SeekBar } from './seek-bar';
-
-const panelShareOfWindowHeight = 0.48;
 
 export function MeditationScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -32,7 +31,6 @@ export function MeditationScreen(): ReactNode {
 function PlayerScreen({ meditation }: { meditation: Meditation }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const minHeight = useWindowDimensions().height * panelShareOfWindowHeight;
   const player = useMeditationPlayer(meditation);
   const caption = captionAt(meditation, player.positionSec);
   const { icon, tint } = pictureOf(meditation);
@@ -47,7 +45,7 @@ function PlayerScreen({ meditation }: { meditation: Meditation }): ReactNode {
         </>
       }
     >
-      <ScrollBody>
+      <FullHeightBody>
         {player.hasFailed && (
           <Banner
             message={t('meditations.failed')}
@@ -56,8 +54,7 @@ function PlayerScreen({ meditation }: { meditation: Meditation }): ReactNode {
           />
         )}
         <View
-          className={`items-center gap-4 rounded-panel p-6 ${tintClasses[tint]}`}
-          style={{ minHeight }}
+          className={`grow items-center gap-4 rounded-panel p-6 ${tintClasses[tint]}`}
         >
           <Icon icon={icon} size={32} />
           <View className="grow justify-center pb-6">
@@ -67,7 +64,14 @@ function PlayerScreen({ meditation }: { meditation: Meditation }): ReactNode {
           </View>
         </View>
         <MeditationNotes />
-      </ScrollBody>
+        {player.isPlaying && language !== 'en' && <KeepCaptionsLit />}
+      </FullHeightBody>
     </Screen>
   );
+}
+
+/** The voice is English, so in any other language the captions are the guidance. */
+function KeepCaptionsLit(): ReactNode {
+  useKeepAwake();
+  return null;
 }

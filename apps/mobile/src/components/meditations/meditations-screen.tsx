@@ -47,8 +47,10 @@ function MeditationRow({ meditation }: { meditation: Meditation }): ReactNode {
         </Tile>
       }
       title={localize(meditation.title, language)}
-      detail={localize(meditation.summary, language)}
-      value={durationText(t, minutesOf(meditation))}
+      detail={t('meditations.detail', {
+        duration: durationText(t, minutesOf(meditation)),
+        summary: localize(meditation.summary, language),
+      })}
       onPress={() => router.navigate(`/meditations/${meditation.id}`)}
     />
   );

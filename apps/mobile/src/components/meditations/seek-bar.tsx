@@ -2,7 +2,7 @@ import type { Meditation } from '@lovage/content/wellness';
 import Slider from '@react-native-community/slider';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import type { MeditationPlayer } from '@/hooks/meditations/use-meditation-player';
 import { secondsLeft } from '@/lib/meditations/timeline';
 import { formatCountdown } from '@/lib/time/countdown';
@@ -58,7 +58,10 @@ export function SeekBar({ meditation, player }: SeekBarProps): ReactNode {
             }}
             thumbTintColor={palette.ink}
             minimumTrackTintColor={palette.ink}
-            maximumTrackTintColor={palette.divider}
+            // Android draws this part of the track translucent.
+            maximumTrackTintColor={
+              Platform.OS === 'android' ? palette.muted : palette.divider
+            }
             style={{ height: 44 }}
           />
         </View>

@@ -19,8 +19,8 @@ const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 const circle = { cx: 50, cy: 50, r: 47, strokeWidth: 4, fill: 'none' };
 const circumference = 2 * Math.PI * circle.r;
 
-/** Leaves room below for the exercise and what comes next, on a small phone too. */
-const shareOfWindowHeight = 0.3;
+/** A lower window gets a smaller ring, which leaves room for the exercise and what comes next. */
+const tallWindowHeight = 740;
 
 interface IntervalRingProps {
   step: Step;
@@ -29,15 +29,14 @@ interface IntervalRingProps {
 
 export function IntervalRing({ step, isPaused }: IntervalRingProps): ReactNode {
   const { t } = useTranslation();
-  const size = useWindowDimensions().height * shareOfWindowHeight;
+  const isWindowTall = useWindowDimensions().height >= tallWindowHeight;
   const { kind } = step.interval;
   const kindName = kind === 'rest' ? null : t(`workouts.kinds.${kind}`);
   const note = isPaused ? t('workouts.paused') : kindName;
 
   return (
     <View
-      className="items-center justify-center self-center"
-      style={{ width: size, height: size }}
+      className={`items-center justify-center self-center ${isWindowTall ? 'my-3 size-[264px]' : 'size-[176px]'}`}
     >
       <View aria-hidden className="absolute size-full">
         <Arc step={step} isPaused={isPaused} />

@@ -25,7 +25,12 @@ export function SessionHistory({
         const date = formats.day(log.date, 'withYear');
         return (
           <View key={log.id} className={rowClasses}>
-            <RowText title={date} detail={formatCountdown(log.durationSec)} />
+            <RowText
+              title={date}
+              detail={t('workouts.history.duration', {
+                time: formatCountdown(log.durationSec),
+              })}
+            />
             <IconButton
               icon={Trash}
               variant="quiet"

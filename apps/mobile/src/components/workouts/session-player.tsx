@@ -11,6 +11,7 @@ import { useKeepAwake } from '@/hooks/use-keep-awake';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useCurrentStep } from '@/hooks/workouts/use-current-step';
 import { useLanguage } from '@/i18n/use-language';
+import { formatCountdown } from '@/lib/time/countdown';
 import type { Step } from '@/lib/workouts/intervals';
 import type { WorkoutRun } from '@/lib/workouts/run';
 import {
@@ -22,8 +23,9 @@ import {
 import { NoticeLine } from '../notice/notice-line';
 import { Button } from '../ui/button';
 import { IconButton } from '../ui/icon-button';
+import { rowClasses, RowText } from '../ui/row';
 import { ScreenFrame } from '../ui/screen-frame';
-import { ScrollBody } from '../ui/scroll-body';
+import { FullHeightBody } from '../ui/full-height-body';
 import { StepHeader } from '../ui/step-header';
 import { Text } from '../ui/text';
 import { IntervalRing } from './interval-ring';
@@ -54,9 +56,9 @@ export function SessionPlayer({ run, onEnd }: SessionPlayerProps): ReactNode {
       }
       footer={<Controls isPaused={run.isPaused} />}
     >
-      <ScrollBody>
+      <FullHeightBody>
         <IntervalRing key={step.number} step={step} isPaused={run.isPaused} />
-        <View className="gap-2">
+        <View className="grow gap-2">
           <Text role="heading" variant="title" className="text-center">
             {localize(step.interval.label, language)}
           </Text>
@@ -64,9 +66,11 @@ export function SessionPlayer({ run, onEnd }: SessionPlayerProps): ReactNode {
             {localize(step.interval.howTo, language)}
           </Text>
         </View>
-        <ComingUp step={step} />
-        <NoticeLine />
-      </ScrollBody>
+        <View>
+          <ComingUp step={step} />
+          <NoticeLine />
+        </View>
+      </FullHeightBody>
     </ScreenFrame>
   );
 }
@@ -77,16 +81,23 @@ function ComingUp({ step: { interval, next } }: { step: Step }): ReactNode {
   const language = useLanguage();
 
   return (
-    <View accessible className="gap-1 rounded-panel bg-fill px-4 py-3">
-      <Text variant="strong" className="text-center">
-        {next
-          ? t('workouts.coming', { exercise: localize(next.label, language) })
-          : t('workouts.last')}
-      </Text>
-      {next && interval.kind === 'rest' && (
-        <Text variant="small" tone="muted" className="text-center">
-          {localize(next.howTo, language)}
-        </Text>
+    <View accessible className={`${rowClasses} border-t`}>
+      {next ? (
+        <>
+          <RowText
+            title={t('workouts.coming', {
+              exercise: localize(next.label, language),
+            })}
+            detail={
+              interval.kind === 'rest'
+                ? localize(next.howTo, language)
+                : undefined
+            }
+          />
+          <Text variant="label">{formatCountdown(next.seconds)}</Text>
+        </>
+      ) : (
+        <RowText title={t('workouts.last')} />
       )}
     </View>
   );
