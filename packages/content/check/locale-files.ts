@@ -79,13 +79,13 @@ function checkFile(
 }
 
 /**
- * Each language lists its own synonyms, so they are not compared. An
+ * Synonyms and counters are each language's own, so they are not compared. An
  * ingredient's `forms.one` becomes `forms_one`, like any other plural.
  */
 function comparable(strings: Strings): Strings {
   return new Map(
     [...strings]
-      .filter(([path]) => !path.includes('.synonyms.'))
+      .filter(([path]) => !/\.(synonyms\.|counter$)/.test(path))
       .map(([path, text]) => [path.replace('.forms.', '.forms_'), text]),
   );
 }

@@ -95,6 +95,7 @@ export const ingredientTextsSchema: z.ZodType<Record<string, IngredientText>> =
           other: text,
         })
         .exactOptional(),
+      counter: text.exactOptional(),
       synonyms: z.array(text),
       note: text.exactOptional(),
     }),

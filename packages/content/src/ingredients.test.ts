@@ -11,7 +11,7 @@ describe('nutritionOf', () => {
     ['chicken-breast', 200, 'g', 240],
     ['chicken-breast', 1, 'kg', 1200],
     ['egg', 2, 'piece', 143],
-    ['olive-oil', 1, 'tbsp', 119.34],
+    ['olive-oil', 1, 'tbsp', 118.95],
   ] as const)(
     'counts %s, %d %s, as %d kcal',
     (canonicalKey, qty, unit, kcal) => {

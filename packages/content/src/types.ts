@@ -27,6 +27,8 @@ export interface IngredientText {
   name: string;
   /** What follows a number, for counted ingredients: "garlic cloves". */
   forms?: PluralForms;
+  /** The measure word that Japanese and Thai put with the number: 2片. */
+  counter?: string;
   /** Other names that people type. A shared one ("fish") is a general word. */
   synonyms: string[];
   /** Which kind to buy, where a product often hides sugar or gluten. */

@@ -20,10 +20,7 @@ export interface Quantity {
   unit: Unit;
 }
 
-/**
- * Sizes are in grams, millilitres or pieces. Spoons and cups are the US
- * nutrition-label measures, so that a cup is exactly 16 tablespoons.
- */
+/** Sizes are in grams, milliliters or pieces. Spoons and cups are the US customary ones. */
 export const unitFacts: Record<Unit, { kind: UnitKind; size: number }> = {
   g: { kind: 'mass', size: 1 },
   kg: { kind: 'mass', size: 1000 },
@@ -31,9 +28,9 @@ export const unitFacts: Record<Unit, { kind: UnitKind; size: number }> = {
   lb: { kind: 'mass', size: 453.59237 },
   ml: { kind: 'volume', size: 1 },
   l: { kind: 'volume', size: 1000 },
-  tsp: { kind: 'volume', size: 5 },
-  tbsp: { kind: 'volume', size: 15 },
-  cup: { kind: 'volume', size: 240 },
+  tsp: { kind: 'volume', size: 4.92892159375 },
+  tbsp: { kind: 'volume', size: 14.78676478125 },
+  cup: { kind: 'volume', size: 236.5882365 },
   floz: { kind: 'volume', size: 29.5735295625 },
   piece: { kind: 'count', size: 1 },
 };
