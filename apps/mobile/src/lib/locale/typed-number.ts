@@ -11,9 +11,9 @@ export function parseTypedNumber(
   text: string,
   language: Language,
 ): number | null {
-  // The space keeps "1½" from becoming "11⁄2".
+  // The space keeps "1½" from becoming "11⁄2", and "2²" from becoming "22".
   const plain = text
-    .replace(/[¼-¾⅐-⅞]/g, ' $&')
+    .replace(/\p{No}/gu, ' $&')
     .normalize('NFKC')
     .trim();
   const isNegative = /^[-−]/.test(plain);
@@ -28,7 +28,10 @@ export function parseTypedNumber(
 
 /** A stored number as the text of a field, such that it reads back the same. */
 export function toTypedNumber(value: number, language: Language): string {
-  return String(value).replace('.', decimalMark(language));
+  // String() would write a tiny number as 1e-7.
+  const digits =
+    Math.abs(value) < 1e-6 ? formatsFor('en').number(value, 20) : String(value);
+  return digits.replace('.', decimalMark(language));
 }
 
 function parseUnsigned(text: string, language: Language): number {

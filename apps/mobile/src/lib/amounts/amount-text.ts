@@ -1,0 +1,71 @@
+import {
+  localize,
+  type Ingredient,
+  type Language,
+  type Quantity,
+  type Unit,
+} from '@lovage/content';
+import { formatsFor } from '../locale/formats';
+import type { UnitSystem } from '../settings/settings';
+import { countedName, grammaticalCount } from './grammar';
+import type { Amount, Trace } from './round-amount';
+
+/** How one user reads amounts. */
+export interface AmountStyle {
+  language: Language;
+  system: UnitSystem;
+  withUnit(amount: string, unit: Exclude<Unit, 'piece'>, count: number): string;
+  withCounter(amount: string, counter: string): string;
+  trace(trace: Trace): string;
+}
+
+const fractions: Record<number, string> = { 0.25: '¼', 0.5: '½', 0.75: '¾' };
+
+/** "1¼" for quarters, and the language's own decimals for anything else. */
+export function fractionText(value: number, language: Language): string {
+  const fraction = fractions[value % 1];
+  if (!fraction) return formatsFor(language).number(value);
+
+  return value < 1 ? fraction : `${Math.floor(value)}${fraction}`;
+}
+
+export function amountText(
+  amount: Amount,
+  ingredient: Ingredient | undefined,
+  style: AmountStyle,
+): string {
+  if (typeof amount === 'string') return style.trace(amount);
+
+  const counter =
+    ingredient && localize(ingredient.text, style.language).counter;
+  return amount.map((part) => quantityText(part, counter, style)).join(' ');
+}
+
+/** The ingredient's name, in the form that suits the amount shown before it. */
+export function nameAfter(
+  amount: Amount,
+  ingredient: Ingredient,
+  language: Language,
+): string {
+  const [first] = typeof amount === 'string' ? [] : amount;
+
+  return first?.unit === 'piece'
+    ? countedName(ingredient, first.qty, language)
+    : localize(ingredient.text, language).name;
+}
+
+function quantityText(
+  { qty, unit }: Quantity,
+  counter: string | undefined,
+  style: AmountStyle,
+): string {
+  const { language } = style;
+  const isDecimal = unit === 'kg' || unit === 'l';
+  const number = isDecimal
+    ? formatsFor(language).number(qty)
+    : fractionText(qty, language);
+
+  if (unit !== 'piece')
+    return style.withUnit(number, unit, grammaticalCount(qty, language));
+  return counter ? style.withCounter(number, counter) : number;
+}

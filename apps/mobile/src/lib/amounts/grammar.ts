@@ -1,0 +1,32 @@
+import '../locale/plural-rules';
+import {
+  languageFacts,
+  localize,
+  type Ingredient,
+  type Language,
+} from '@lovage/content';
+import { cached } from '../cached';
+
+const pluralRulesFor = cached(
+  (language: Language) => new Intl.PluralRules(language),
+);
+
+/** The number that picks the plural form. Plural rules alone would say "½ onions". */
+export function grammaticalCount(qty: number, language: Language): number {
+  return qty < 1 && languageFacts[language].belowOneForm === 'one' ? 1 : qty;
+}
+
+/** The name that follows a count: 1 jajko, 2 jajka, 5 jajek. */
+export function countedName(
+  ingredient: Ingredient,
+  count: number,
+  language: Language,
+): string {
+  const { name, forms } = localize(ingredient.text, language);
+  if (!forms) return name;
+
+  return (
+    forms[pluralRulesFor(language).select(grammaticalCount(count, language))] ??
+    forms.other
+  );
+}
