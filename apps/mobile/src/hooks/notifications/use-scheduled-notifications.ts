@@ -27,6 +27,7 @@ export function useScheduledNotifications(
       const { stale, missing } = diffNotifications(
         await notifications.scheduled(channel),
         wanted,
+        Date.now(),
       );
       for (const { id } of stale) await notifications.cancel(id);
       for (const notification of missing) {

@@ -21,10 +21,14 @@ export interface LocalNotification {
 export function diffNotifications(
   scheduled: LocalNotification[],
   wanted: LocalNotification[],
+  now: number,
 ): { stale: LocalNotification[]; missing: LocalNotification[] } {
   return {
     stale: without(scheduled, wanted),
-    missing: without(wanted, scheduled),
+    // One whose time has passed is missing because it was delivered.
+    missing: without(wanted, scheduled).filter(
+      ({ trigger }) => trigger.kind !== 'once' || trigger.at > now,
+    ),
   };
 }
 

@@ -1,0 +1,141 @@
+import { eq, inArray } from 'drizzle-orm';
+import { isLess, sizeOf } from '@/lib/amounts/quantity';
+import { aisleOf } from '@/lib/pantry/by-aisle';
+import { canCombine, type Grocery } from '@/lib/pantry/grocery';
+import {
+  groceriesForPlan,
+  type ShoppingItem,
+} from '@/lib/shopping/shopping-list';
+import { shiftDay, type Day } from '@/lib/time/days';
+import type { Database } from './database';
+import { listPantry, stockPantry } from './pantry';
+import { listSlots } from './plan';
+import { shoppingItems } from './schema';
+
+type Source = ShoppingItem['source'];
+
+export function listShopping(db: Database): ShoppingItem[] {
+  return db.select().from(shoppingItems).all();
+}
+
+/** The plan's own items follow the plan, so only manual ones can be edited. */
+export function findManualItem(
+  db: Database,
+  id: number,
+): ShoppingItem | undefined {
+  return itemsFrom(db, 'manual').find((item) => item.id === id);
+}
+
+/** Replaces the plan's items and keeps manual ones. A tick survives unless the amount grew. */
+export function buildShoppingList(db: Database, monday: Day): void {
+  const wanted = groceriesForPlan(
+    listSlots(db, monday, shiftDay(monday, 6)),
+    listPantry(db),
+  );
+  const leftOver = new Map(
+    itemsFrom(db, 'plan').map((item) => [item.canonicalKey, item]),
+  );
+  const added: Grocery[] = [];
+
+  for (const grocery of wanted) {
+    const listed = leftOver.get(grocery.canonicalKey);
+    leftOver.delete(grocery.canonicalKey);
+
+    if (!listed) added.push(grocery);
+    else if (sizeOf(listed) !== sizeOf(grocery))
+      changeAmount(db, listed, grocery);
+  }
+
+  insertItems(db, added, 'plan');
+  deleteShoppingItems(db, [...leftOver.values()]);
+}
+
+export function addManualItem(db: Database, grocery: Grocery): void {
+  insertItems(db, [grocery], 'manual');
+}
+
+/** Sees to it that manual items cover these amounts, so that asking twice doubles nothing. */
+export function coverWithManualItems(db: Database, groceries: Grocery[]): void {
+  const manual = itemsFrom(db, 'manual');
+
+  for (const grocery of groceries) {
+    const listed = manual.find((item) => canCombine(item, grocery));
+    if (!listed) addManualItem(db, grocery);
+    else if (isLess(sizeOf(listed), sizeOf(grocery)))
+      changeAmount(db, listed, grocery);
+  }
+}
+
+export function editManualItem(
+  db: Database,
+  id: number,
+  grocery: Grocery,
+): void {
+  updateItem(db, id, { ...grocery, aisle: aisleOf(grocery) });
+}
+
+export function checkShoppingItem(
+  db: Database,
+  id: number,
+  checked: boolean,
+): void {
+  updateItem(db, id, { checked });
+}
+
+export function deleteShoppingItems(db: Database, items: ShoppingItem[]): void {
+  const ids = items.map((item) => item.id);
+  db.delete(shoppingItems).where(inArray(shoppingItems.id, ids)).run();
+}
+
+export function restoreShoppingItem(db: Database, item: ShoppingItem): void {
+  db.insert(shoppingItems).values(item).run();
+}
+
+/** Moves the rows that it deletes, so a second tap finds nothing to move. Returns their number. */
+export function moveCheckedToPantry(db: Database): number {
+  const checked = db
+    .delete(shoppingItems)
+    .where(eq(shoppingItems.checked, true))
+    .returning()
+    .all();
+  for (const item of checked) stockPantry(db, item);
+  return checked.length;
+}
+
+function itemsFrom(db: Database, source: Source): ShoppingItem[] {
+  return db
+    .select()
+    .from(shoppingItems)
+    .where(eq(shoppingItems.source, source))
+    .all();
+}
+
+function insertItems(db: Database, groceries: Grocery[], source: Source): void {
+  if (groceries.length === 0) return;
+  db.insert(shoppingItems)
+    .values(
+      groceries.map((grocery) => ({
+        ...grocery,
+        aisle: aisleOf(grocery),
+        source,
+      })),
+    )
+    .run();
+}
+
+function changeAmount(
+  db: Database,
+  item: ShoppingItem,
+  { qty, unit }: Grocery,
+): void {
+  const hasGrown = isLess(sizeOf(item), sizeOf({ qty, unit }));
+  updateItem(db, item.id, { qty, unit, checked: item.checked && !hasGrown });
+}
+
+function updateItem(
+  db: Database,
+  id: number,
+  changes: Partial<ShoppingItem>,
+): void {
+  db.update(shoppingItems).set(changes).where(eq(shoppingItems.id, id)).run();
+}

@@ -1,0 +1,27 @@
+import { localize, type Language, type Recipe } from '@lovage/content';
+import type { IngredientLine } from './ingredient-lines';
+
+export interface Step {
+  /** From 1. */
+  number: number;
+  text: string;
+  /** The ingredients that this step adds, scaled and boosted. */
+  lines: IngredientLine[];
+  timerSec: number | undefined;
+}
+
+export function stepsOf(
+  recipe: Recipe,
+  lines: IngredientLine[],
+  language: Language,
+): Step[] {
+  return localize(recipe.steps, language).map((text, index) => {
+    const { rowIds = [], timerSec } = recipe.stepDetails[index] ?? {};
+    return {
+      number: index + 1,
+      text,
+      lines: rowIds.flatMap((id) => lines.filter((line) => line.id === id)),
+      timerSec,
+    };
+  });
+}
