@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from '@/components/settings/settings-screen';
+export { PlannerScreen as default } from '@/components/planner/planner-screen';

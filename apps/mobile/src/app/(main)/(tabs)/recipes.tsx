@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from '@/components/settings/settings-screen';
+export { RecipesScreen as default } from '@/components/recipes/recipes-screen';

@@ -1,0 +1,1 @@
+export { ChooseRecipeScreen as default } from '@/components/planner/choose-recipe-screen';

@@ -1,0 +1,1 @@
+export { IngredientRecipesScreen as default } from '@/components/pantry/ingredient-recipes-screen';

@@ -1,0 +1,91 @@
+import type { Ingredient } from '@lovage/content';
+import { router } from 'expo-router';
+import Refrigerator from 'lucide-react-native/icons/refrigerator';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePantry, usePantryActions } from '@/hooks/pantry/use-pantry';
+import { useAmountStyle } from '@/hooks/use-amount-style';
+import { stockText } from '@/i18n/kitchen-phrases';
+import { useLanguage } from '@/i18n/use-language';
+import { groceryName, type PantryItem } from '@/lib/pantry/grocery';
+import { suggestIngredients } from '@/lib/pantry/suggest-ingredients';
+import { Button } from '../ui/button';
+import { EmptyState } from '../ui/empty-state';
+import { Row } from '../ui/row';
+import { Screen } from '../ui/screen';
+import { SearchBox } from '../ui/search-box';
+import { AisleList } from './aisle-list';
+import { QuickAddList } from './quick-add-list';
+
+export function PantryScreen(): ReactNode {
+  const { t } = useTranslation();
+  const pantry = usePantry();
+  const { addPack, addBasics } = usePantryActions();
+  const [typed, setTyped] = useState('');
+  const suggestions = suggestIngredients(typed, useLanguage());
+  const isTyping = typed.trim() !== '';
+
+  function add(ingredient: Ingredient): void {
+    if (addPack(ingredient)) setTyped('');
+  }
+
+  function openForm(): void {
+    router.navigate({ pathname: '/pantry/item', params: { name: typed } });
+    setTyped('');
+  }
+
+  return (
+    <Screen
+      title={t('pantry.title')}
+      footer={
+        !isTyping && <Button label={t('pantry.addItem')} onPress={openForm} />
+      }
+    >
+      <SearchBox
+        label={t('pantry.quickAdd')}
+        value={typed}
+        enterKeyHint="done"
+        onChangeText={setTyped}
+      />
+      {isTyping ? (
+        <QuickAddList
+          suggestions={suggestions}
+          onAdd={add}
+          onOpenForm={openForm}
+        />
+      ) : (
+        <AisleList
+          items={pantry}
+          renderItem={(item) => <PantryRow item={item} />}
+          whenEmpty={
+            <EmptyState
+              icon={Refrigerator}
+              title={t('pantry.empty.title')}
+              message={t('pantry.empty.message')}
+            >
+              <Button
+                variant="quiet"
+                size="small"
+                label={t('pantry.empty.basics')}
+                onPress={addBasics}
+              />
+            </EmptyState>
+          }
+        />
+      )}
+    </Screen>
+  );
+}
+
+function PantryRow({ item }: { item: PantryItem }): ReactNode {
+  const { t } = useTranslation();
+  const style = useAmountStyle();
+
+  return (
+    <Row
+      title={groceryName(item, style.language)}
+      value={stockText(t, item, style)}
+      onPress={() => router.navigate(`/pantry/item?id=${item.id}`)}
+    />
+  );
+}

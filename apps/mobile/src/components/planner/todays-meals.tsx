@@ -1,0 +1,61 @@
+import { findRecipe } from '@lovage/content';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSlots } from '@/hooks/plan/use-plan';
+import { useCookTimers } from '@/hooks/recipes/use-cook-timers';
+import { useToday } from '@/hooks/use-clock';
+import { recipeTitle } from '@/i18n/kitchen-phrases';
+import { useLanguage } from '@/i18n/use-language';
+import type { PlanSlot } from '@/lib/plan/plan-slot';
+import { cookLink, recipeLink } from '@/lib/recipes/recipe-links';
+import { TimerRow } from '../cook/timer-row';
+import { RecipePicture } from '../recipes/recipe-picture';
+import { Row } from '../ui/row';
+import { Section } from '../ui/section';
+
+export function TodaysMeals(): ReactNode {
+  const { t } = useTranslation();
+  const slots = useSlots(useToday(), 1);
+  const timers = useCookTimers();
+
+  return (
+    <Section title={t('planner.todaysMeals')}>
+      {timers.map((timer) => (
+        <TimerRow
+          key={`${timer.recipeId} ${timer.step}`}
+          timer={timer}
+          onPress={() =>
+            router.navigate(cookLink(timer.recipeId, timer, timer.step))
+          }
+        />
+      ))}
+      {slots.map((slot) => (
+        <MealRow key={slot.id} slot={slot} />
+      ))}
+      {slots.length === 0 && (
+        <Row
+          title={t('planner.planToday')}
+          onPress={() => router.navigate('/planner')}
+        />
+      )}
+    </Section>
+  );
+}
+
+function MealRow({ slot }: { slot: PlanSlot }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const recipe = findRecipe(slot.recipeId);
+
+  return (
+    <Row
+      title={recipeTitle(t, slot.recipeId, language)}
+      detail={t(`common.meals.${slot.meal}`)}
+      leading={recipe && <RecipePicture recipe={recipe} size={44} />}
+      onPress={() =>
+        router.navigate(recipe ? recipeLink(recipe.id, slot) : '/planner')
+      }
+    />
+  );
+}
