@@ -71,7 +71,7 @@ it('keeps earlier checks counting when today is unticked between two changes', (
   expect(habitProgress(db, id, monday).current).toBe(2);
 });
 
-it.each([31, 32, 33, 400])(
+it.each([99, 100, 101, 500])(
   'shows a streak of %i days on Today in full',
   (length) => {
     const days = daysFrom('2027-02-01', length);

@@ -1,4 +1,4 @@
-import { and, desc, eq, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { HistoryDay } from '@/lib/logs/history';
 import { checklists, type Ticked } from '@/lib/routines/checklist';
 import {
@@ -143,7 +143,7 @@ export function habitProgress(
 
 /** Reads back only about as far as the streak reaches, however long the history is. */
 function currentStreak(db: Database, habit: Habit, today: Day): number {
-  for (let limit = 32; ; limit *= 8) {
+  for (let limit = 100; ; limit *= 4) {
     const checks = latestChecks(db, habit.id, limit);
     const { current, hasBreak } = streaksOf(habit, checks, today);
     if (hasBreak || checks.length < limit) return current;
@@ -153,14 +153,13 @@ function currentStreak(db: Database, habit: Habit, today: Day): number {
 const noLimit = -1;
 
 function latestChecks(db: Database, habitId: number, limit = noLimit): Day[] {
-  return db
-    .select({ date: habitChecks.date })
-    .from(habitChecks)
-    .where(eq(habitChecks.habitId, habitId))
-    .orderBy(desc(habitChecks.date))
-    .limit(limit)
-    .all()
-    .map(({ date }) => date);
+  // Every tick reads these for every habit, and one row costs far less than a row a day.
+  const rows = db.values<[string]>(sql`
+    SELECT json_group_array(date) FROM (
+      SELECT date FROM habitChecks WHERE habitId = ${habitId} ORDER BY date DESC LIMIT ${limit}
+    )`);
+
+  return rows.flatMap(([dates]) => JSON.parse(dates));
 }
 
 function checkOf(habitId: number, date: Day): SQL | undefined {

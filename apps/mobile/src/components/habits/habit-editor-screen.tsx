@@ -37,11 +37,7 @@ function HabitEditor({ habit }: { habit: Habit | undefined }): ReactNode {
     >
       {habit && <HabitStatus id={habit.id} />}
       <TextField control={control} name="name" label={t('common.name')} />
-      <WeekdaysField
-        control={control}
-        name="days"
-        label={t('logs.schedule.days')}
-      />
+      <WeekdaysField control={control} name="days" />
       <TimeField
         control={control}
         name="reminderTime"

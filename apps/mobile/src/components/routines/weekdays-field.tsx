@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useFormats } from '@/i18n/use-language';
 import { toggleWeekday } from '@/lib/routines/weekdays';
@@ -10,8 +11,9 @@ import { Text } from '../ui/text';
 export function WeekdaysField<Typed extends FieldValues, Clean>({
   control,
   name,
-  label,
-}: BoundFieldProps<Typed, Clean>): ReactNode {
+}: Omit<BoundFieldProps<Typed, Clean>, 'label'>): ReactNode {
+  const { t } = useTranslation();
+  const label = t('logs.schedule.days');
   const { field, fieldState } = useController({ control, name });
   const days: number[] = field.value;
 

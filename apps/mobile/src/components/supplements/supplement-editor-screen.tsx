@@ -57,11 +57,7 @@ function SupplementEditor({
       {supplement && <TodaysDose id={supplement.id} />}
       <TextField control={control} name="name" label={t('common.name')} />
       <TextField control={control} name="dose" label={t('supplements.dose')} />
-      <WeekdaysField
-        control={control}
-        name="days"
-        label={t('logs.schedule.days')}
-      />
+      <WeekdaysField control={control} name="days" />
       <TimeField
         control={control}
         name="time"

@@ -76,7 +76,8 @@ function roundTicks(values: number[]): number[] {
 
   const lowest = Math.min(...values);
   const highest = Math.max(...values);
-  const leastStep = Math.max(1, (highest - lowest) / mostSteps);
+  // A step is never tiny beside the values, or a small change would look like a leap.
+  const leastStep = Math.max(1, highest / 20, (highest - lowest) / mostSteps);
   const magnitude = 10 ** Math.floor(Math.log10(leastStep));
   const step =
     magnitude *
