@@ -1,14 +1,11 @@
-import { eq, isNull } from 'drizzle-orm';
-import { inUnit, sizeOf } from '@/lib/amounts/quantity';
-import {
-  canCombine,
-  type Grocery,
-  type PantryItem,
-} from '@/lib/pantry/grocery';
+import { eq, sql } from 'drizzle-orm';
+import type { PantryItem } from '@/lib/pantry/grocery';
+import { itemsAfterStocking, type Stocked } from '@/lib/pantry/stocking';
 import type { Database } from './database';
 import { pantryItems } from './schema';
 
-export type Stocked = Grocery & { barcode?: string };
+/** The items that stocking touched, each with what it was before unless it is new. */
+type Stocking = { id: number; before: PantryItem | undefined }[];
 
 export function listPantry(db: Database): PantryItem[] {
   return db.select().from(pantryItems).all();
@@ -21,36 +18,37 @@ export function findPantryItem(
   return db.select().from(pantryItems).where(eq(pantryItems.id, id)).get();
 }
 
-/** Adds to the item with the same kind of unit, or makes a new one. Returns its id and what it was before. */
-export function stockPantry(
-  db: Database,
-  { name, canonicalKey, qty, unit, barcode }: Stocked,
-): { id: number; before?: PantryItem } {
-  const grocery = { name, canonicalKey, qty, unit };
-  const before = db
-    .select()
-    .from(pantryItems)
-    .where(
-      canonicalKey === null
-        ? isNull(pantryItems.canonicalKey)
-        : eq(pantryItems.canonicalKey, canonicalKey),
-    )
+/** Adds each grocery to the item with the same kind of unit, or makes a new one. */
+export function stockPantry(db: Database, ...groceries: Stocked[]): Stocking {
+  const pantry = listPantry(db);
+  const updatedAt = new Date().toISOString();
+  const rows = itemsAfterStocking(pantry, groceries).map((item) => ({
+    ...item,
+    updatedAt,
+  }));
+  if (rows.length === 0) return [];
+
+  return db
+    .insert(pantryItems)
+    .values(rows)
+    .onConflictDoUpdate({
+      target: pantryItems.id,
+      set: {
+        qty: sql`excluded.qty`,
+        barcode: sql`excluded.barcode`,
+        updatedAt,
+      },
+    })
+    .returning({ id: pantryItems.id })
     .all()
-    .find((item) => canCombine(item, grocery));
+    .map(({ id }) => ({ id, before: pantry.find((item) => item.id === id) }));
+}
 
-  if (!before) {
-    return db
-      .insert(pantryItems)
-      .values({ ...grocery, barcode, updatedAt: new Date().toISOString() })
-      .returning({ id: pantryItems.id })
-      .get();
+export function undoStocking(db: Database, stocking: Stocking): void {
+  for (const { id, before } of stocking) {
+    if (before) restorePantryItem(db, before);
+    else deletePantryItem(db, id);
   }
-
-  updatePantryItem(db, before.id, {
-    qty: before.qty + inUnit(sizeOf(grocery), before.unit),
-    barcode: barcode ?? before.barcode,
-  });
-  return { id: before.id, before };
 }
 
 export function updatePantryItem(

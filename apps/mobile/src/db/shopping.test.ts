@@ -154,7 +154,7 @@ it('leaves nothing to buy once everything was bought, for any plan and pantry', 
       async (plan, pantry) => {
         db = await createTestDatabase();
         for (const meal of plan) fillSlot(db, { ...meal });
-        for (const item of pantry) stockPantry(db, item);
+        stockPantry(db, ...pantry);
         buildShoppingList(db, monday);
         tickEverything();
         moveCheckedToPantry(db);

@@ -1,7 +1,7 @@
 import { eq, inArray } from 'drizzle-orm';
 import { isLess, sizeOf } from '@/lib/amounts/quantity';
 import { aisleOf } from '@/lib/pantry/by-aisle';
-import { canCombine, type Grocery } from '@/lib/pantry/grocery';
+import { combiningKey, type Grocery } from '@/lib/pantry/grocery';
 import {
   groceriesForPlan,
   type ShoppingItem,
@@ -59,7 +59,9 @@ export function coverWithManualItems(db: Database, groceries: Grocery[]): void {
   const manual = itemsFrom(db, 'manual');
 
   for (const grocery of groceries) {
-    const listed = manual.find((item) => canCombine(item, grocery));
+    const listed = manual.find(
+      (item) => combiningKey(item) === combiningKey(grocery),
+    );
     if (!listed) addManualItem(db, grocery);
     else if (isLess(sizeOf(listed), sizeOf(grocery)))
       changeAmount(db, listed, grocery);
@@ -98,7 +100,7 @@ export function moveCheckedToPantry(db: Database): number {
     .where(eq(shoppingItems.checked, true))
     .returning()
     .all();
-  for (const item of checked) stockPantry(db, item);
+  stockPantry(db, ...checked);
   return checked.length;
 }
 

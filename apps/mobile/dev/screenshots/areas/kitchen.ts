@@ -58,5 +58,6 @@ export const shots: Shot[] = [
     prepare: (page, t) => page.getByLabel(t('pantry.quickAdd')).fill('chi'),
   },
   { name: 'pantry-item', path: '/pantry/item?name=oil' },
+  { name: 'pantry-scan', path: '/pantry/scan' },
   { name: 'shopping', path: '/shopping' },
 ];

@@ -13,10 +13,10 @@ import type { CookTimer } from '@/lib/recipes/cook-timer';
 import { readPortion } from '@/lib/recipes/portion';
 import { cookLink } from '@/lib/recipes/recipe-links';
 import { IngredientRow } from '../recipe/ingredient-row';
-import { PanAdvice } from '../recipe/pan-advice';
 import { Button } from '../ui/button';
 import { GoneScreen } from '../ui/gone-screen';
 import { IconButton } from '../ui/icon-button';
+import { Note } from '../ui/note';
 import { ScreenFrame } from '../ui/screen-frame';
 import { ScrollBody } from '../ui/scroll-body';
 import { StepHeader } from '../ui/step-header';
@@ -104,7 +104,7 @@ function Cooking({
       }
     >
       <ScrollBody key={step}>
-        {step === 1 && <PanAdvice advice={advice} />}
+        {step === 1 && advice && <Note message={t(`recipe.${advice}`)} />}
         <Text variant="lead">{text}</Text>
         <View>
           {lines.map((line) => (

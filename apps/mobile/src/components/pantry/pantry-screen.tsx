@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { usePantry, usePantryActions } from '@/hooks/pantry/use-pantry';
 import { useAmountStyle } from '@/hooks/use-amount-style';
 import { stockText } from '@/i18n/kitchen-phrases';
@@ -38,7 +39,21 @@ export function PantryScreen(): ReactNode {
     <Screen
       title={t('pantry.title')}
       footer={
-        !isTyping && <Button label={t('pantry.addItem')} onPress={openForm} />
+        !isTyping && (
+          <View className="flex-row gap-2">
+            <Button
+              variant="quiet"
+              label={t('scan.barcode.action')}
+              className="flex-1"
+              onPress={() => router.navigate('/pantry/scan')}
+            />
+            <Button
+              label={t('pantry.addItem')}
+              className="flex-1"
+              onPress={openForm}
+            />
+          </View>
+        )
       }
     >
       <SearchBox

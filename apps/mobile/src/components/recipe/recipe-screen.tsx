@@ -1,17 +1,18 @@
 import { findRecipe, type Recipe } from '@lovage/content';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { usePortion } from '@/hooks/recipes/use-portion';
 import { useScaledRecipe } from '@/hooks/recipes/use-scaled-recipe';
 import { readMealTime, type MealTime } from '@/lib/plan/plan-slot';
 import { GoneScreen } from '../ui/gone-screen';
+import { Note } from '../ui/note';
 import { Screen } from '../ui/screen';
 import { ScrollBody } from '../ui/scroll-body';
 import { AllergensSection } from './allergens-section';
 import { FavoriteButton } from './favorite-button';
 import { IngredientsSection } from './ingredients-section';
 import { NutritionSummary } from './nutrition-summary';
-import { PanAdvice } from './pan-advice';
 import { PortionSteppers } from './portion-steppers';
 import { MealActions, RecipeActions } from './recipe-actions';
 import { RecipeHeading } from './recipe-heading';
@@ -39,6 +40,7 @@ function RecipeDetail({
   recipe: Recipe;
   mealTime: MealTime | undefined;
 }): ReactNode {
+  const { t } = useTranslation();
   const { portion, isPlanned, change } = usePortion(recipe, mealTime);
   const { lines, steps, needs, advice } = useScaledRecipe(recipe, portion);
 
@@ -71,7 +73,7 @@ function RecipeDetail({
           isPlanned={mealTime !== undefined}
         />
         <AllergensSection recipe={recipe} />
-        <PanAdvice advice={advice} />
+        {advice && <Note message={t(`recipe.${advice}`)} />}
         <StepsSection steps={steps} />
       </ScrollBody>
     </Screen>

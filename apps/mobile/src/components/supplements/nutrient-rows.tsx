@@ -1,39 +1,62 @@
-import { nutrientKinds } from '@lovage/shared';
+import { nutrientKinds, type Nutrient } from '@lovage/shared';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useController, useFieldArray, type Control } from 'react-hook-form';
+import {
+  useController,
+  useFieldArray,
+  type Control,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useLanguage } from '@/i18n/use-language';
 import type { SupplementValues } from '@/lib/routines/supplement';
 import {
   blankNutrient,
+  withScanned,
   type TypedSupplement,
 } from '@/lib/routines/supplement-form';
+import type { Photo } from '@/services/photos';
 import { TextField } from '../forms/text-field';
 import { Button } from '../ui/button';
 import { Chip } from '../ui/chip';
 import { ChoiceSheet } from '../ui/choice-sheet';
 import { IconButton } from '../ui/icon-button';
 import { Section } from '../ui/section';
+import { LabelScan } from './label-scan';
 
 type SupplementControl = Control<TypedSupplement, unknown, SupplementValues>;
 
-export function NutrientRows({
-  control,
-}: {
-  control: SupplementControl;
-}): ReactNode {
+interface NutrientRowsProps {
+  form: UseFormReturn<TypedSupplement, unknown, SupplementValues>;
+  onPhoto(photo: Photo): void;
+}
+
+export function NutrientRows({ form, onPhoto }: NutrientRowsProps): ReactNode {
   const { t } = useTranslation();
-  const { fields, append, remove } = useFieldArray({
+  const language = useLanguage();
+  const { control } = form;
+  const { fields, append, remove, replace } = useFieldArray({
     control,
     name: 'nutrients',
   });
 
+  function addScanned(nutrients: Nutrient[], photo: Photo): void {
+    replace(withScanned(form.getValues('nutrients'), nutrients, language));
+    onPhoto(photo);
+  }
+
+  function openManualEntry(): void {
+    if (form.getValues('nutrients').length === 0)
+      append(blankNutrient, { shouldFocus: false });
+  }
+
   return (
     <Section title={t('supplements.nutrients.title')}>
       <View className="gap-4 pt-2">
+        <LabelScan onScanned={addScanned} onFailed={openManualEntry} />
         {fields.map(({ id }, index) => (
           <NutrientRow
             key={id}

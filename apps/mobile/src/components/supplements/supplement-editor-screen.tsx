@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLabelPhoto } from '@/hooks/supplements/use-label-photo';
 import {
   useSetDose,
   useSupplementActions,
@@ -23,6 +24,7 @@ import { NoticeLine } from '../notice/notice-line';
 import { WeekdaysField } from '../routines/weekdays-field';
 import { CheckRow } from '../ui/check-row';
 import { GoneScreen } from '../ui/gone-screen';
+import { LabelPhoto } from './label-photo';
 import { NutrientRows } from './nutrient-rows';
 
 export function SupplementEditorScreen(): ReactNode {
@@ -44,13 +46,18 @@ function SupplementEditor({
     toTypedSupplement(useLanguage(), supplement),
   );
   const { control } = form;
+  const photo = useLabelPhoto(form);
 
   return (
     <EditorScreen
       title={supplement ? t('supplements.edit') : t('logs.supplement.add')}
       form={form}
       onSave={(values) =>
-        supplement ? update(supplement, values) : add(values)
+        photo.saveWith((photoUri) =>
+          supplement
+            ? update(supplement, { ...values, photoUri })
+            : add({ ...values, photoUri }),
+        )
       }
       onDelete={supplement && (() => remove(supplement))}
     >
@@ -63,7 +70,8 @@ function SupplementEditor({
         name="time"
         label={t('logs.schedule.time')}
       />
-      <NutrientRows control={control} />
+      <NutrientRows form={form} onPhoto={photo.replace} />
+      {photo.uri && <LabelPhoto uri={photo.uri} onRemove={photo.remove} />}
       <NoticeLine />
     </EditorScreen>
   );

@@ -7,8 +7,8 @@ import {
   listPantry,
   restorePantryItem,
   stockPantry,
+  undoStocking,
   updatePantryItem,
-  type Stocked,
 } from '@/db/pantry';
 import {
   basics,
@@ -20,6 +20,7 @@ import {
 import { keepExactQuantity } from '@/lib/pantry/grocery-form';
 import { heldText } from '@/lib/pantry/grocery-text';
 import { stockOf, type Stock } from '@/lib/pantry/stock';
+import type { Stocked } from '@/lib/pantry/stocking';
 import { showToast } from '@/store/toast';
 import { useAmountStyle } from '../use-amount-style';
 import { useEditedRecord, type Edited } from '../use-edited-record';
@@ -56,15 +57,12 @@ export function usePantryActions(): PantryActions {
   function add(grocery: Stocked): boolean {
     return write(
       (db) => stockPantry(db, grocery),
-      ({ id, before }) =>
+      (stocking) =>
         showToast(
           t('pantry.added', {
             item: t('amounts.withName', heldText(grocery, style)),
           }),
-          () =>
-            write((db) =>
-              before ? restorePantryItem(db, before) : deletePantryItem(db, id),
-            ),
+          () => write((db) => undoStocking(db, stocking)),
         ),
     );
   }
@@ -74,8 +72,9 @@ export function usePantryActions(): PantryActions {
     addPack: (ingredient) => add(packOf(ingredient, system, language)),
     addBasics: () =>
       write((db) =>
-        basics.forEach((key) =>
-          stockPantry(db, packOf(getIngredient(key), system, language)),
+        stockPantry(
+          db,
+          ...basics.map((key) => packOf(getIngredient(key), system, language)),
         ),
       ),
     edit: (item, grocery) =>

@@ -21,6 +21,10 @@ export function inUnit(size: number, unit: Unit): number {
   return size / unitFacts[unit].size;
 }
 
+export function convert({ qty, unit }: Quantity, to: Unit): number {
+  return qty * inUnit(unitFacts[unit].size, to);
+}
+
 export function isLess(a: number, b: number): boolean {
   return a < b - noise;
 }

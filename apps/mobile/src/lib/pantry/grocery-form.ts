@@ -1,4 +1,5 @@
 import { units, type Language, type Unit } from '@lovage/content';
+import type { Product } from '@lovage/shared';
 import * as z from 'zod/mini';
 import type { FieldRules } from '../forms/field-rules';
 import { toTypedNumber } from '../locale/typed-number';
@@ -12,7 +13,7 @@ export interface TypedGrocery {
   unit: Unit;
 }
 
-export const longestGroceryName = 80;
+const longestGroceryName = 80;
 
 /** Around 100 kg or liters, past which a figure is a slip of the finger. */
 const mostByUnit: Record<Unit, number> = {
@@ -64,6 +65,30 @@ type GroceryShape = {
   qty: z.ZodMiniType<number, string>;
   unit: z.ZodMiniLiteral<Unit>;
 };
+
+const draftSchema = z.object({
+  name: z.exactOptional(z.string()),
+  qty: z.exactOptional(z.string()),
+  unit: z.exactOptional(z.enum(units)),
+  barcode: z.exactOptional(z.string().check(z.regex(/^\d{6,14}$/))),
+});
+
+type Draft = z.infer<typeof draftSchema>;
+
+/** What a link fills the form with, for the user to confirm. */
+export function readDraft(params: unknown): Draft {
+  return draftSchema.safeParse(params).data ?? {};
+}
+
+export function draftOf(
+  { name, quantity, unit }: Product,
+  barcode: string,
+  language: Language,
+): Draft {
+  return quantity && unit
+    ? { name, barcode, qty: toTypedNumber(quantity, language), unit }
+    : { name, barcode };
+}
 
 /** The unit that something of this name is usually bought in. */
 export function usualUnit(

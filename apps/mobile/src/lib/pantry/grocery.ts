@@ -43,13 +43,9 @@ export function shelfName(ingredient: Ingredient, language: Language): string {
   return name.charAt(0).toLocaleUpperCase(language) + name.slice(1);
 }
 
-/** The same thing in the same kind of unit, so that the two quantities can be added. */
-export function canCombine(a: Grocery, b: Grocery): boolean {
-  return (
-    kindOf(a) === kindOf(b) &&
-    a.canonicalKey === b.canonicalKey &&
-    (a.canonicalKey !== null || a.name.toLowerCase() === b.name.toLowerCase())
-  );
+/** Equal for the same thing in the same kind of unit, whose quantities can be added. */
+export function combiningKey(grocery: Grocery): string {
+  return `${kindOf(grocery)} ${grocery.canonicalKey ?? `"${grocery.name.toLowerCase()}"`}`;
 }
 
 /** A usual pack of an ingredient, as a round figure in the user's units. */

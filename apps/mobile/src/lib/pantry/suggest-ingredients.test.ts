@@ -11,6 +11,7 @@ it.each([
   ['brocoli', 'broccoli'],
   ['zuchini', 'zucchini'],
   ['prawns', 'shrimp'],
+  ['Acme organic coconut milk 400 ml', 'coconut-milk'],
   ['spring onion', 'scallion'],
 ])('suggests for "%s" %s first', (text, key) => {
   expect(suggested(text)[0]).toBe(key);

@@ -1,4 +1,5 @@
 import type { Ingredient, Language } from '@lovage/content';
+import { itemsMentionedIn } from '../search/name-index';
 import { search } from '../search/search';
 import { tidy } from '../search/spelling';
 import { ingredientIndexFor } from './ingredient-index';
@@ -16,6 +17,9 @@ export function suggestIngredients(
 
   const found = search(index, text);
   if (found.length > 0) return found.slice(0, mostSuggestions);
+
+  const mentioned = itemsMentionedIn(index, text);
+  if (mentioned.length > 0) return mentioned.slice(0, mostSuggestions);
 
   // A pack from abroad carries its name in a third language.
   const typed = text.trim().toLowerCase();

@@ -7,6 +7,7 @@ import {
 import * as z from 'zod/mini';
 import type { FieldRules, Range } from '../forms/field-rules';
 import { toTypedNumber } from '../locale/typed-number';
+import { tidy } from '../search/spelling';
 import type { SupplementValues } from './supplement';
 import { everyDay, weekdaysRule } from './weekdays';
 
@@ -54,16 +55,30 @@ export function supplementSchema(
     ),
     days: weekdaysRule(whenNoDay),
     time: z.string(),
-    nutrients: z.array(
-      z.object({
-        name: rules.text(longest.nutrientName),
-        amount: rules.optionalNumber(amountRange),
-        unit: rules.optionalText(longest.unit),
-        kind: z.enum(nutrientKinds),
-      }),
-    ),
+    nutrients: nutrientsRule(rules),
     photoUri: z.nullable(z.string()),
   });
+}
+
+/** A row left blank, such as the one that a failed scan opens, is dropped rather than refused. */
+function nutrientsRule(
+  rules: FieldRules,
+): z.ZodMiniType<Nutrient[], TypedNutrient[]> {
+  const nutrient = z.object({
+    name: rules.text(longest.nutrientName),
+    amount: rules.optionalNumber(amountRange),
+    unit: rules.optionalText(longest.unit),
+    kind: z.enum(nutrientKinds),
+  });
+  const row = z.pipe(
+    z.transform((typed: TypedNutrient) => (isFilledIn(typed) ? typed : null)),
+    z.nullable(nutrient),
+  );
+
+  return z.pipe(
+    z.array(row),
+    z.transform((rows) => rows.filter((filled) => filled !== null)),
+  );
 }
 
 export function toTypedSupplement(
@@ -85,6 +100,26 @@ export function toTypedSupplement(
     nutrients: nutrients.map((nutrient) => toTypedNutrient(nutrient, language)),
     photoUri,
   };
+}
+
+/** Adds the scanned rows that the form doesn't name yet. Nothing that was typed is lost. */
+export function withScanned(
+  typed: TypedNutrient[],
+  scanned: Nutrient[],
+  language: Language,
+): TypedNutrient[] {
+  const kept = typed.filter(isFilledIn);
+  const names = new Set(kept.map(({ name }) => tidy(name)));
+  const added = scanned.filter(({ name }) => !names.has(tidy(name)));
+
+  return [
+    ...kept,
+    ...added.map((nutrient) => toTypedNutrient(nutrient, language)),
+  ];
+}
+
+function isFilledIn({ name, amount, unit }: TypedNutrient): boolean {
+  return (name + amount + unit).trim() !== '';
 }
 
 function toTypedNutrient(

@@ -10,10 +10,11 @@ export interface Name<Item> {
   isLastResort?: boolean;
 }
 
-export interface IndexedName<Item> extends Name<Item> {
+export interface IndexedName<Item> extends Omit<Name<Item>, 'text'> {
   /** Both spellings have a space at each end, which makes a whole word a plain substring. */
   accented: string;
   plain: string;
+  words: string[];
 }
 
 export interface NameIndex<Item> {
@@ -30,7 +31,15 @@ export function indexNames<Item>(
     items,
     names: names.map((name) => {
       const accented = ` ${tidy(name.text)} `;
-      return { ...name, accented, plain: withoutAccents(accented) };
+      const plain = withoutAccents(accented);
+      return {
+        items: name.items,
+        weight: name.weight,
+        isLastResort: name.isLastResort ?? false,
+        accented,
+        plain,
+        words: plain.trim().split(' '),
+      };
     }),
   };
 }
@@ -44,4 +53,21 @@ export function namesEqualTo<Item>(
   return names.filter(
     (name) => name.accented === typed || name.plain === typed,
   );
+}
+
+/** What a longer text names, such as the spinach in "Organic baby spinach 200 g". The longest name comes first. */
+export function itemsMentionedIn<Item>(
+  { names }: NameIndex<Item>,
+  text: string,
+): Item[] {
+  const plain = withoutAccents(` ${tidy(text)} `);
+  // Japanese and Thai put no spaces around a word.
+  const hasSpaces = !/[\u0e00-\u0e7f\u3040-\u9fff]/.test(plain);
+  const mentioned = names
+    .filter((name) =>
+      plain.includes(hasSpaces ? name.plain : name.plain.trim()),
+    )
+    .sort((a, b) => b.plain.length - a.plain.length);
+
+  return [...new Set(mentioned.flatMap((name) => name.items))];
 }

@@ -1,6 +1,6 @@
 import { namesEqualTo, type IndexedName, type NameIndex } from './name-index';
 import { tidy, withoutAccents } from './spelling';
-import { typoPattern } from './typo';
+import { mayHaveTypo, startsOneSlipAway } from './typo';
 
 export const longestQuery = 80;
 
@@ -72,9 +72,11 @@ function matchingNames<Item>(
     word,
   );
   if (exact.length > 0) return prefer(exact, (name) => !name.isLastResort);
+  if (!mayHaveTypo(plain)) return [];
 
-  const pattern = typoPattern(plain);
-  const near = pattern ? names.filter((name) => pattern.test(name.plain)) : [];
+  const near = names.filter((name) =>
+    name.words.some((candidate) => startsOneSlipAway(candidate, plain)),
+  );
   return prefer(near, (name) => !name.isLastResort);
 }
 

@@ -1,18 +1,21 @@
 const fewestLetters = 5;
 
-/** Matches the start of a word that is one slip away: a letter wrong, extra, missing or swapped. */
-export function typoPattern(word: string): RegExp | null {
-  if (word.replace(/\P{L}/gu, '').length < fewestLetters) return null;
+/** In a shorter word, one slip is too often another word. */
+export function mayHaveTypo(typed: string): boolean {
+  return typed.replace(/\P{L}/gu, '').length >= fewestLetters;
+}
 
-  const slips = Array.from({ length: word.length }, (_, at) => {
-    const before = word.slice(0, at);
-    return [
-      `${before}.?${word.slice(at + 1)}`,
-      `${before}.${word.slice(at)}`,
-      `${before}${word.charAt(at + 1)}${word.charAt(at)}${word.slice(at + 2)}`,
-    ];
-  });
+/** Whether a word starts with what was typed, but for one letter wrong, extra, missing or swapped. */
+export function startsOneSlipAway(word: string, typed: string): boolean {
+  let at = 0;
+  while (at < typed.length && word[at] === typed[at]) at++;
 
-  // A tidied word holds only letters and digits, so nothing needs escaping.
-  return new RegExp(` (?:${slips.flat().join('|')})`);
+  const rest = typed.slice(at + 1);
+  const isSwapped = word[at] === typed[at + 1] && word[at + 1] === typed[at];
+  return (
+    word.startsWith(rest, at + 1) ||
+    word.startsWith(rest, at) ||
+    word.startsWith(typed.slice(at), at + 1) ||
+    (isSwapped && word.startsWith(rest.slice(1), at + 2))
+  );
 }
