@@ -146,9 +146,10 @@ export default defineConfig(
       ],
       'no-restricted-properties': [
         'error',
+        { object: 'Object', property: 'groupBy', message: notInHermes },
+        { object: 'Map', property: 'groupBy', message: notInHermes },
         ...[
           'toSorted',
-          'groupBy',
           'fromAsync',
           'formatToParts',
           'formatRange',

@@ -3,6 +3,7 @@ const { palettes } = require('./src/theme/palettes');
 /** @type {import('tailwindcss').Config} */
 module.exports = {
   content: [`${__dirname}/src/**/*.tsx`],
+  corePlugins: { preflight: false },
   darkMode: 'class',
   presets: [require('nativewind/preset')],
   theme: {
