@@ -44,6 +44,42 @@ it.each([
   expect(response.body).toEqual({ nutrients });
 });
 
+it('reads a panel that is printed across the other text', async () => {
+  const directions = await drawLabel(
+    Array(12).fill(['Keep out of reach of children.']),
+  );
+  const row = await sharp(await drawLabel([['Zinc 15 mg']]))
+    .trim()
+    .rotate(90)
+    .toBuffer();
+  const photo = await sharp(directions)
+    .composite([{ input: row, left: 700, top: 200 }])
+    .toBuffer();
+
+  expect((await scan(photo)).body.nutrients).toMatchObject([
+    { name: 'Zinc', amount: 15 },
+  ]);
+});
+
+it('refuses a page of text that would take too long to read', async () => {
+  const column = await drawLabel(
+    Array(70).fill([
+      'Keep out of reach of children and store in a cool, dry place.',
+    ]),
+  );
+  const tile = await sharp(column)
+    .resize(400, 1600, { fit: 'fill' })
+    .toBuffer();
+  const page = await sharp(tile)
+    .extend({ right: 1200, extendWith: 'repeat' })
+    .toBuffer();
+
+  expect(await scan(page)).toMatchObject({
+    status: 422,
+    body: { error: 'too-much-text' },
+  });
+});
+
 it('finds no nutrients in a photo without print', async () => {
   const response = await scan(await drawLabel([]));
 

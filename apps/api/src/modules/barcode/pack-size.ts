@@ -51,7 +51,9 @@ const maxTextLength = 200;
 export function parsePackSize(text: string): PackSize {
   if (text.length > maxTextLength) return unknownSize;
 
-  const sizes = [...tidy(text).matchAll(sizePattern)];
+  const printed = [...tidy(text).matchAll(sizePattern)];
+  // After "6 x 12 fl oz", a further size could be that of one can or of all six.
+  const sizes = printed[0]?.groups?.countBefore ? printed.slice(0, 1) : printed;
   // Where a pack prints several sizes, the metric one is exact and a count says least.
   return (
     firstSize(sizes, metric) ??

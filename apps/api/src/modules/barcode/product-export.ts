@@ -27,7 +27,8 @@ function readRecords(path: string): AsyncIterable<string[]> {
     // The export quotes nothing, and has names such as 12" pizza.
     quote: false,
     relax_column_count: true,
-    skip_empty_lines: true,
+    record_delimiter: ['\r\n', '\n', '\r'],
+    skip_records_with_empty_values: true,
     max_record_size: 10_000_000,
   });
   const unzip = path.endsWith('.gz') ? [createGunzip()] : [];
@@ -60,5 +61,15 @@ function toProduct(fields: string[], header: string[]): ProductRow | null {
 }
 
 function tidy(field: string): string {
-  return field.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+  return unquote(field)
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+    .normalize();
+}
+
+/** A spreadsheet that saves the export again wraps some fields in quotes. */
+function unquote(field: string): string {
+  return /^"(?:[^"]|"")*"$/.test(field)
+    ? field.slice(1, -1).replaceAll('""', '"')
+    : field;
 }

@@ -24,6 +24,10 @@ export interface TextLine extends Strip {
   glyphs: Glyph[];
 }
 
+export function textOf(glyphs: Glyph[]): string {
+  return glyphs.map(({ character }) => character).join('');
+}
+
 /** The middle of the strip at `x`. Past its path's ends the strip runs straight on. */
 export function middleAt({ path }: Strip, x: number): number {
   const index = Math.max(

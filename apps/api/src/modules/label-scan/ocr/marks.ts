@@ -38,7 +38,7 @@ export function toStrip(mark: Mark): Strip {
   const height = thickness * heightPerThickness;
 
   const stretches = Array.from(
-    { length: Math.max(1, Math.round(width / height / pathStep)) },
+    { length: Math.ceil(width / height / pathStep + 0.5) },
     (): Point[] => [],
   );
   for (const point of mark)

@@ -17,15 +17,22 @@ const glancePixels = 700_000;
 const closeUpPixels = 2_000_000;
 const idealLineHeight = 40;
 const toleratedTilt = 3;
+/** In line heights. Anything shorter than one digit is print that runs up the side of the label. */
+const minStripLength = 0.85;
 /** Bounds the time of a scan. The unit is line heights, each of which holds two or three letters. */
-const maxPrintLength = 3000;
+const maxPrintLength = 2600;
+const maxLines = 400;
 
-/** Turns a photo upright, enlarges its print, and reads every line. */
+/**
+ * Turns a photo upright, enlarges its print, and reads every line. With a `direction` of 90 it
+ * reads the print that runs across the rest instead.
+ */
 export async function readText(
   models: Models,
   photo: Picture,
+  direction: 0 | 90,
 ): Promise<TextLine[] | 'too-much-text'> {
-  const level = await levelPrint(models, photo);
+  const level = await levelPrint(models, photo, direction);
   if (level.marks.length === 0) return [];
 
   const closeUp = await zoomToPrint(level);
@@ -34,12 +41,13 @@ export async function readText(
     : closeUp;
   const strips = (await detectMarks(models, upright))
     .map(toStrip)
-    .filter((strip) => lengthOf(strip) > 1);
-  if (sum(strips.map(lengthOf)) > maxPrintLength) return 'too-much-text';
+    .filter((strip) => lengthOf(strip) > minStripLength);
+  if (strips.length > maxLines || sum(strips.map(lengthOf)) > maxPrintLength)
+    return 'too-much-text';
 
   const lines: TextLine[] = [];
   for (const strip of strips)
-    lines.push(await recognizeLine(models, upright, strip, 1));
+    lines.push(await recognizeLine(models, upright, strip));
   return lines.filter((line) => line.glyphs.length > 0);
 }
 
@@ -51,9 +59,13 @@ async function glanceAt(models: Models, photo: Picture): Promise<Glance> {
   return { photo, small, marks: await detectMarks(models, small) };
 }
 
-async function levelPrint(models: Models, photo: Picture): Promise<Glance> {
+async function levelPrint(
+  models: Models,
+  photo: Picture,
+  direction: number,
+): Promise<Glance> {
   const glance = await glanceAt(models, photo);
-  const tilt = tiltOf(glance.marks);
+  const tilt = tiltOf(glance.marks) + direction;
   // A quarter turn loses no detail, so it is preferred where it comes close enough.
   const quarterTurn = Math.round(tilt / 90) * 90;
   const turn =

@@ -14,13 +14,39 @@ export async function recognizeLine(
   models: Models,
   picture: Picture,
   strip: Strip,
-  stretch = 1,
 ): Promise<TextLine> {
-  const glyphs = await recognize(models, straighten(picture, strip), stretch);
+  const line = straighten(picture, strip);
+  let glyphs = await recognize(models, line);
+
+  // Narrow print turns "2g" into "29" and "600" into "60", and reads better when it is widened.
+  if (isUnsureNumber(glyphs)) {
+    const widened = await recognize(models, line, 1.5);
+    if (
+      widened.length >= glyphs.length &&
+      leastConfidence(widened) > leastConfidence(glyphs)
+    )
+      glyphs = widened;
+  }
   return {
     ...strip,
     glyphs: glyphs.map((glyph) => ({ ...glyph, x: strip.left + glyph.x })),
   };
+}
+
+function isUnsureNumber(glyphs: Glyph[]): boolean {
+  return (
+    glyphs.length < 20 &&
+    glyphs.some(({ character }) => /\d/.test(character)) &&
+    leastConfidence(glyphs) < 0.8
+  );
+}
+
+function leastConfidence(glyphs: Glyph[]): number {
+  return Math.min(
+    ...glyphs
+      .filter(({ character }) => /\w/.test(character))
+      .map(({ confidence }) => confidence),
+  );
 }
 
 /** Reads a picture of one line. `stretch` widens it first. */

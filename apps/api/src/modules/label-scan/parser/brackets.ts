@@ -1,3 +1,5 @@
+const maxNoteLength = 80;
+
 /** How many brackets are still open at the end of the text. */
 export function bracketDepthAt(text: string): number {
   let depth = 0;
@@ -27,7 +29,7 @@ export function splitOutsideBrackets(
     // Looking for the closing bracket keeps one unread ")" from swallowing the rest of a list.
     const isInside =
       bracketDepthAt(text.slice(start, index)) > 0 &&
-      closesBracket(text.slice(index));
+      closesBracket(text.slice(index, index + maxNoteLength));
     if (isInside) continue;
     parts.push(text.slice(start, index));
     start = index + mark.length;

@@ -1,6 +1,8 @@
 import { measuresNutrient } from './amounts';
 import type { Amount, Entry } from './entries';
 
+type Span = Pick<Entry, 'left' | 'right'>;
+
 /** In line heights. */
 const maxIndent = 2.5;
 const lineSpacing = { least: 0.3, most: 2 };
@@ -43,16 +45,14 @@ export function dropPerHundredColumn(
   const heading = header?.amounts.find(isHundred);
   if (!hasTwoColumns || !header || !heading) return entries;
 
-  const distanceTo = ({ left, right }: Amount): number =>
-    Math.max(left - heading.right, heading.left - right);
   return entries.map((entry) => {
     const [nearest, other] = entry.amounts
       .filter(measuresNutrient)
-      .sort((a, b) => distanceTo(a) - distanceTo(b));
+      .sort((a, b) => gapBetween(a, heading) - gapBetween(b, heading));
     const isPerHundred =
       nearest &&
       entry.level > header.level &&
-      (other || distanceTo(nearest) < lineHeight);
+      (other || gapBetween(nearest, heading) < lineHeight);
     return isPerHundred
       ? {
           ...entry,
@@ -60,6 +60,27 @@ export function dropPerHundredColumn(
         }
       : entry;
   });
+}
+
+/** A bare number under a heading such as "% NRV" is a percentage, whatever unit its row names. */
+export function dropBarePercentages(
+  entries: Entry[],
+  lineHeight: number,
+): Entry[] {
+  const headings = entries
+    .filter(({ words }) => /(?<![\d ] |\d)% ?\p{L}{0,4}\W*$/u.test(words))
+    .map(({ right }) => ({ left: right - 1.5 * lineHeight, right }));
+  const isPercentage = (amount: Amount): boolean =>
+    amount.isBare &&
+    headings.some((heading) => gapBetween(amount, heading) <= 0);
+  return entries.map((entry) => ({
+    ...entry,
+    amounts: entry.amounts.filter((amount) => !isPercentage(amount)),
+  }));
+}
+
+function gapBetween(a: Span, b: Span): number {
+  return Math.max(a.left - b.right, b.left - a.right);
 }
 
 function isPerHundredHeader({ words, amounts }: Entry): boolean {

@@ -27,25 +27,44 @@ const references: [RegExp, number[]][] = [
   [/^sodium$/i, [2300, 2400]],
 ];
 
+/** More milligrams than any supplement holds. Such an amount is "mcg" that lost its "c". */
+const ceilings: [RegExp, number][] = [
+  [/^(?:vitamin[ae]? d\d?|selen(?:ium|io)?|chrom(?:ium|e)?|molybden\w*)$/i, 2],
+  [
+    /^(?:vitamin[ae]? (?:a|k\d?|b-?12)|biotin[ae]?|folate|folic acid|iodine|jod|iode|yodo)$/i,
+    30,
+  ],
+];
+
 const milligramsPer: Record<string, number> = { g: 1000, mg: 1, mcg: 0.001 };
 
 /** A child's reference can be a quarter of an adult's, while a lost digit or point is tenfold. */
 const toleratedFactor = 6;
 
-/** Whether the printed percentage shows that the amount was misread, as "15" is for "1.5". */
-export function contradictsPercentage(
+/** Whether an amount is beyond belief, or at odds with its printed percentage as "15" for "1.5" is. */
+export function isMisread(
   name: string,
   amount: number,
   unit: string,
-  percentage: number,
+  percentage: number | null,
 ): boolean {
-  const intakes = references.find(([pattern]) => pattern.test(name))?.[1];
   const scale = milligramsPer[unit.replace(/ .*/, '')];
+  if (!scale) return false;
+
+  const milligrams = amount * scale;
+  if (
+    ceilings.some(
+      ([pattern, ceiling]) => pattern.test(name) && milligrams > ceiling,
+    )
+  )
+    return true;
+
+  const intakes = references.find(([pattern]) => pattern.test(name))?.[1];
   // A small percentage is rounded too coarsely to check anything.
-  if (!intakes || !scale || percentage < 3) return false;
+  if (!intakes || percentage === null || percentage < 3) return false;
 
   return intakes.every((intake) => {
-    const ratio = (amount * scale) / ((intake * percentage) / 100);
+    const ratio = milligrams / ((intake * percentage) / 100);
     return ratio > toleratedFactor || ratio < 1 / toleratedFactor;
   });
 }

@@ -1,7 +1,12 @@
-import type { Glyph } from '../text-line';
-import { findAmounts, measuresNutrient, type PrintedAmount } from './amounts';
-import { bracketDepthAt } from './brackets';
-import type { Cell } from './rows';
+import { textOf, type Glyph } from '../text-line';
+import {
+  findAmounts,
+  hasNutrientAmount,
+  measuresNutrient,
+  type PrintedAmount,
+} from './amounts';
+import { bracketDepthAt, closesBracket, withoutBrackets } from './brackets';
+import type { Cell } from './cells';
 
 export interface Amount extends PrintedAmount {
   left: number;
@@ -24,10 +29,16 @@ type RowGlyph = Glyph & { level: number };
 /** Stands between cells that are too far apart to be one phrase. */
 const columnBreak = '\t';
 const maxWordGap = 0.4;
+/** Such as "(1,000 IU)" or "(67% DV)". */
+const noteAfterAmount = /^ ?\([^)\t]*\)/;
+
+export function hasAmount({ amounts }: Entry): boolean {
+  return amounts.some(measuresNutrient);
+}
 
 export function toEntries(row: Cell[], lineHeight: number): Entry[] {
   const glyphs = joinCells(row, lineHeight);
-  const text = glyphs.map(({ character }) => character).join('');
+  const text = textOf(glyphs);
   const entries: Entry[] = [];
   let position = 0;
 
@@ -39,7 +50,9 @@ export function toEntries(row: Cell[], lineHeight: number): Entry[] {
     if (entries.length === 0)
       entries.push({ ...toPhrase(amountGlyphs), words: '' });
     entries.at(-1)?.amounts.push(toAmount(printed, amountGlyphs));
-    position = printed.end;
+    position =
+      printed.end +
+      (noteAfterAmount.exec(text.slice(printed.end))?.[0].length ?? 0);
   }
   return [...entries, ...toPhrases(glyphs.slice(position))];
 }
@@ -57,17 +70,27 @@ function joinCells(row: Cell[], lineHeight: number): RowGlyph[] {
 }
 
 /** False for numbers that belong to a name: "Alpha GPC 50%", "Turmeric (475 mg curcuminoids)". */
-function standsAlone(amount: PrintedAmount, text: string): boolean {
-  const cellStart = text.lastIndexOf(columnBreak, amount.start) + 1;
-  const before = text.slice(cellStart, amount.start);
-  if (!/\p{L}/u.test(before)) return true;
-  if (bracketDepthAt(before) > 0) return false;
-  return amount.unit !== '%' || findAmounts(before).some(measuresNutrient);
+function standsAlone(
+  { start, end, unit }: PrintedAmount,
+  text: string,
+): boolean {
+  const before = text.slice(0, start).split(columnBreak).at(-1) ?? '';
+  const [after = ''] = text.slice(end).split(columnBreak);
+
+  // "Zinc (10 mg)" gives the amount, but "Zinc 10 mg (0.01 g)" only repeats it.
+  const fillsBrackets = before.endsWith('(') && /^\)(?:$|[,.;*])/.test(after);
+  if (fillsBrackets)
+    return (
+      bracketDepthAt(before) === 1 && !hasNutrientAmount(withoutBrackets(text))
+    );
+
+  if (bracketDepthAt(before) > 0 || closesBracket(after)) return false;
+  return unit !== '%' || !/\p{L}/u.test(before) || hasNutrientAmount(before);
 }
 
 /** Splits at column breaks, and keeps the parts that hold a word. */
 function toPhrases(glyphs: RowGlyph[]): Entry[] {
-  const text = glyphs.map(({ character }) => character).join('');
+  const text = textOf(glyphs);
   return [...text.matchAll(/[^\s*†‡·•.][^\t]*/g)]
     .filter(([words]) => /\p{L}{2}|\b[BDKQ]\d/u.test(words))
     .map(({ 0: words, index }) =>
@@ -77,7 +100,7 @@ function toPhrases(glyphs: RowGlyph[]): Entry[] {
 
 function toPhrase(glyphs: RowGlyph[]): Entry {
   return {
-    words: glyphs.map(({ character }) => character).join(''),
+    words: textOf(glyphs),
     amounts: [],
     left: glyphs[0]?.x ?? 0,
     right: glyphs.at(-1)?.x ?? 0,

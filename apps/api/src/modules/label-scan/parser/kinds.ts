@@ -1,10 +1,11 @@
 import type { NutrientKind } from '@lovage/shared';
 import { withoutBrackets } from './brackets';
+import { withoutAccents } from './spelling';
 
 /** Stems, so that each covers its word in most languages that use the Latin alphabet. */
 const vitaminStems = [
   String.raw`[vw]itamin|\bvit\b|^[bdk]\d+$`,
-  'retinol|retinyl|beta.?[ck]arot|th?iamin|ribofla[vw]in|niac[iy]n|ni[ck]otinamid|pantoth?[eé]n|p[yi]rido[xk]',
+  'retinol|retinyl|beta.?[ck]arot|th?iamin|ribofla[vw]in|niac[iy]n|ni[ck]otinamid|pantoth?en|p[yi]rido[xk]',
   'biot[iy]n|folat|folacin|folic|folique|folsaure|folsyra|foliumzuur|foliowy|[ck]obalamin|as[ck]orbi',
   String.raw`[ck]alciferol|to[ck]o(?:ph|f)erol|phytonadion|menaquinon|phylloquinon|^(?:ch|c|k)olin[ea]?$`,
 ];
@@ -13,14 +14,14 @@ const vitaminStems = [
 const mineralNames = [
   'calcium|calcio|kalcium|kalsiyum|wapn',
   'iron|eisen|fer|hierro|ferro|ijzer|jarn|zelazo|demir',
-  'magn[eé]sium|magnesio|magnez|magnezyum',
+  'magnesium|magnesio|magnez|magnezyum',
   'zinc|zink|zinco|cinc|cynk|cinko',
   'iodine|iodide|[ij]od|iode|[iy]odo|iodio|jodium|iyot',
-  's[eé]l[eé]n(?:ium|io|yum)?',
+  'selen(?:ium|io|yum)?',
   'copper|kupfer|cuivre|cobre|rame|koper|koppar|miedz|bakir',
-  'mangan(?:[eè]se|eso|es)?|mangaan',
+  'mangan(?:ese|eso|es)?|mangaan',
   'chrom(?:ium|e)?|cromo|chroom|krom',
-  'mol[yi]bd[eè]e?n(?:um|e|o|io)?',
+  'mol[yi]bdee?n(?:um|e|o|io)?',
   'potassium|potass?io|kalium|potas|potasyum',
   'sodium|sodio|natrium|sod|sodyum',
   'phosphor(?:o?us|e)?|fosforo?',
@@ -36,6 +37,7 @@ const mineral = new RegExp(
 );
 
 export function kindOf(name: string): NutrientKind {
-  if (vitamin.test(name)) return 'vitamin';
-  return mineral.test(withoutBrackets(name).trim()) ? 'mineral' : 'ingredient';
+  const plain = withoutAccents(name);
+  if (vitamin.test(plain)) return 'vitamin';
+  return mineral.test(withoutBrackets(plain).trim()) ? 'mineral' : 'ingredient';
 }

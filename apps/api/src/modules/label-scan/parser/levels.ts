@@ -7,24 +7,30 @@ interface Slope extends Point {
   weight: number;
 }
 
-/** Gives how far down the label a strip is at `x`, as if the label were flat and level. */
-export type LevelOf = (strip: Strip, x: number) => number;
+export interface Levels {
+  /** How far down the label a strip would be if the label were flat and level. */
+  levelOf(strip: Strip): number;
+  /** How much the slope of the print varies. It is near zero on a flat label. */
+  bend: number;
+}
 
 const maxSlope = 0.6;
+/** How far a measured slope holds, in line heights. A bottle curves across and not down. */
+const reach = { across: 5, down: 12 };
 
 /**
  * Rows bend around a bottle and fan out in perspective, so a name and its amount can be rows apart
  * in the picture. The print itself shows how rows run, and following it to one shared column makes
  * heights comparable.
  */
-export function measureLevels(strips: Strip[], lineHeight: number): LevelOf {
+export function measureLevels(strips: Strip[], lineHeight: number): Levels {
   const slopes = strips
     .flatMap(slopesAlong)
     .filter(({ slope }) => Math.abs(slope) < maxSlope);
-  if (slopes.length === 0) return middleAt;
   const sharedX = average(slopes, ({ x }) => x);
 
-  return (strip, x) => {
+  function levelOf(strip: Strip): number {
+    const x = (strip.left + strip.right) / 2;
     const steps = Math.ceil(Math.abs(sharedX - x) / (2 * lineHeight));
     const stride = (sharedX - x) / steps;
     let y = middleAt(strip, x);
@@ -32,36 +38,64 @@ export function measureLevels(strips: Strip[], lineHeight: number): LevelOf {
       y += stride * slopeAt(slopes, { x: x + step * stride, y }, lineHeight);
     }
     return y;
-  };
+  }
+  return { levelOf, bend: Math.sqrt(covariance(slopes, 'slope', 'slope')) };
 }
 
 function slopesAlong({ path }: Strip): Slope[] {
   return path.flatMap((from, index) => {
     const to = path[index + 1];
     if (!to) return [];
+
+    const run = to.x - from.x;
     return {
-      x: (from.x + to.x) / 2,
+      x: from.x + run / 2,
       y: (from.y + to.y) / 2,
-      slope: (to.y - from.y) / (to.x - from.x),
-      weight: 1,
+      slope: (to.y - from.y) / run,
+      weight: run ** 2,
     };
   });
 }
 
-/** Slope changes steadily from top to bottom, so this fits a line through the slopes near a place. */
+/** Fits a plane through the slopes near a place, by least squares. */
 function slopeAt(slopes: Slope[], place: Point, lineHeight: number): number {
-  const near = slopes.map((sample) => {
-    const across = (sample.x - place.x) / (3 * lineHeight);
-    const down = (sample.y - place.y) / (12 * lineHeight);
-    return { ...sample, weight: (1 + across ** 2 + down ** 2) ** -3 };
+  const near = slopes.map(({ x, y, slope, weight }) => {
+    const distance =
+      Math.hypot((x - place.x) / reach.across, (y - place.y) / reach.down) /
+      lineHeight;
+    return { x, y, slope, weight: weight / (1 + distance ** 2) ** 3 };
   });
-  const middle = average(near, ({ y }) => y);
-  const spread = average(near, ({ y }) => (y - middle) ** 2) + lineHeight ** 2;
-  const trend = average(near, ({ y, slope }) => (y - middle) * slope) / spread;
-  return average(near, ({ slope }) => slope) + trend * (place.y - middle);
+
+  // Keeps slopes that lie close together from tipping the plane steeply.
+  const damping = (2 * lineHeight) ** 2;
+  const xx = covariance(near, 'x', 'x') + damping;
+  const yy = covariance(near, 'y', 'y') + damping;
+  const xy = covariance(near, 'x', 'y');
+  const xSlope = covariance(near, 'x', 'slope');
+  const ySlope = covariance(near, 'y', 'slope');
+  const perX = (xSlope * yy - ySlope * xy) / (xx * yy - xy ** 2);
+  const perY = (ySlope * xx - xSlope * xy) / (xx * yy - xy ** 2);
+  return average(
+    near,
+    ({ x, y, slope }) => slope + perX * (place.x - x) + perY * (place.y - y),
+  );
+}
+
+function covariance(
+  slopes: Slope[],
+  first: keyof Slope,
+  second: keyof Slope,
+): number {
+  const firstMean = average(slopes, (slope) => slope[first]);
+  const secondMean = average(slopes, (slope) => slope[second]);
+  return average(
+    slopes,
+    (slope) => (slope[first] - firstMean) * (slope[second] - secondMean),
+  );
 }
 
 function average(slopes: Slope[], valueOf: (slope: Slope) => number): number {
+  if (slopes.length === 0) return 0;
   return (
     sum(slopes.map((slope) => slope.weight * valueOf(slope))) /
     sum(slopes.map(({ weight }) => weight))

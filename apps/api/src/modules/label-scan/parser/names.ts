@@ -9,26 +9,44 @@ import {
 import { mendSpelling } from './spelling';
 
 const maxWords = 9;
+/** A rule, a tick or the edge of the next column, read as a letter before the name. */
+const strayLetter = /^[^\WA-Z\dld] (?=\p{Lu})/u;
+const formOrSource =
+  /[\s,](?:as|from|als|aus|como|sous forme|standardi[sz]ed)\s.*/;
 
 /** The nutrient that some words name, without its "(as …)" form, or undefined if they name none. */
 export function toName(words: string): string | undefined {
-  const name = withoutBrackets(mendSpelling(words))
+  const phrase = withoutBrackets(mendSpelling(words))
     .replace(partOfRowAbove, '')
     .replace(leadIn, '')
-    .replace(/[®™†‡*?"]|(?<=\p{L}{2})TM\b/gu, ' ')
-    .replace(/[\s,](?:as|from|als|aus|como|sous forme)\s.*/, '')
-    .replace(/(?:less than|approx\.?|\bmin\.|\bca\.)\s*$/i, '')
-    .replace(/^[^\p{L}\d]+|[^\p{L}\d%+]+$/gu, '')
-    .replace(/\s+/g, ' ');
+    .replace(formOrSource, '');
+  if (isBoilerplate(phrase)) return undefined;
 
+  // What follows a name at length is a description of it.
+  const name = trim(
+    countWords(phrase) > maxWords ? phrase.replace(/[,:®™].*/, '') : phrase,
+  );
   return isName(name) ? name + vitaminNote(name, words) : undefined;
+}
+
+function trim(phrase: string): string {
+  return phrase
+    .replace(/[®™†‡*?@"]|(?<=\p{L}{2} ?)TM\b/gu, ' ')
+    .replace(/(?:less than.*|(?:approx\.?|\bmin\.|\bca\.)\s*)$/i, '')
+    .replace(/^[^\p{L}\d]+|[^\p{L}\d%+]+$/gu, '')
+    .replace(strayLetter, '')
+    .replace(/\s+/g, ' ')
+    .replaceAll(' ,', ',');
+}
+
+function countWords(text: string): number {
+  return text.match(/\p{L}\S*/gu)?.length ?? 0;
 }
 
 function isName(name: string): boolean {
   return (
     /\p{L}{3}|^[BDKQ]\d+$/u.test(name) &&
-    name.split(' ').length <= maxWords &&
-    !isBoilerplate(name) &&
+    countWords(name) <= maxWords &&
     !nameEnding.test(name) &&
     !ingredientsHeading.test(`${name}:`)
   );

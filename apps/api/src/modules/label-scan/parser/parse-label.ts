@@ -7,16 +7,22 @@ import {
   valueOf,
   type DecimalMark,
 } from './amounts';
-import { dropPerHundredColumn, findColumns } from './columns';
-import { contradictsPercentage } from './daily-values';
-import { toEntries, type Entry } from './entries';
+import { placeCells } from './cells';
+import {
+  dropBarePercentages,
+  dropPerHundredColumn,
+  findColumns,
+} from './columns';
+import { isMisread } from './daily-values';
+import { hasAmount, toEntries, type Entry } from './entries';
 import { kindOf } from './kinds';
+import { attachLeadingAmounts } from './leading-amounts';
 import { legibleLines } from './legible-lines';
-import { readBlendMembers, readIngredientLists } from './lists';
+import { isList, readBlendMembers, readIngredientLists } from './lists';
 import { keepFirstLanguage, toName } from './names';
 import { blendName } from './phrases';
 import { findRows } from './rows';
-import { attachLeadingAmounts, hasAmount, joinWrappedNames } from './wrapping';
+import { joinSpacedWords, joinWrappedNames } from './wrapping';
 
 type Reading = Omit<Nutrient, 'kind'>;
 
@@ -26,13 +32,15 @@ const minDigitConfidence = 0.6;
 export function parseLabel(allLines: TextLine[]): Nutrient[] {
   const lines = legibleLines(allLines);
   const lineHeight = median(lines.map(({ height }) => height));
-  const entries = findRows(lines, lineHeight).flatMap((row) =>
-    attachLeadingAmounts(toEntries(row, lineHeight)),
-  );
-  const columns = findColumns(
-    dropPerHundredColumn(entries, lineHeight),
+  const entries = findRows(placeCells(lines, lineHeight), lineHeight)
+    .map((row) => toEntries(row, lineHeight))
+    .map((row) => attachLeadingAmounts(row, lineHeight))
+    .flatMap((row) => joinSpacedWords(row, lineHeight));
+  const perServing = dropPerHundredColumn(
+    dropBarePercentages(entries, lineHeight),
     lineHeight,
   );
+  const columns = findColumns(perServing, lineHeight);
   const decimalMark = decimalMarkOf(entries.flatMap(({ amounts }) => amounts));
 
   const panel = columns.flatMap((column) =>
@@ -48,18 +56,17 @@ function readPanel(column: Entry[], decimalMark: DecimalMark): Reading[] {
   return column.flatMap((entry, index) => {
     const name = toName(entry.words);
     if (!name) return [];
-    if (!hasAmount(entry))
-      return isRowWithoutAmount(name, column, index)
-        ? [withoutAmount(name)]
-        : [];
 
-    const members = blendName.test(name)
-      ? readBlendMembers(column.slice(index + 1))
-      : [];
-    return [
-      readAmount(name, entry, decimalMark),
-      ...members.map(withoutAmount),
-    ];
+    const below = column.slice(index + 1);
+    if (hasAmount(entry)) {
+      const isBlend = blendName.test(name) || isList(below[0]?.words ?? '');
+      const members = isBlend ? readBlendMembers(below) : [];
+      return [
+        readAmount(name, entry, decimalMark),
+        ...members.map(withoutAmount),
+      ];
+    }
+    return isRowWithoutAmount(name, column, index) ? [withoutAmount(name)] : [];
   });
 }
 
@@ -69,6 +76,8 @@ function isRowWithoutAmount(
   column: Entry[],
   index: number,
 ): boolean {
+  if (isList(name)) return false;
+
   const around = column.slice(Math.max(0, index - 1), index + 2);
   const rowsWithNumbers = around.filter(
     ({ amounts }) => amounts.length > 0,
@@ -89,17 +98,18 @@ function readAmount(
 
   const next = amounts[amounts.indexOf(printed) + 1];
   const percentage = next?.unit === '%' ? valueOf(next, decimalMark) : null;
-  if (
-    percentage !== null &&
-    contradictsPercentage(name, amount, printed.unit, percentage)
-  )
+  if (isMisread(name, amount, printed.unit, percentage))
     return withoutAmount(name);
 
   return { name, amount, unit: printed.unit };
 }
 
 function withoutAmount(name: string): Reading {
-  return { name, amount: null, unit: null };
+  return {
+    name: name.replace(/^[\d.,]+% | [\d.,]+ ?%$/, ''),
+    amount: null,
+    unit: null,
+  };
 }
 
 /** A name without an amount adds nothing to the same name with one. */

@@ -1,4 +1,4 @@
-/** The stock phrases of labels, spelled without accents because text reading drops them. */
+import { withoutAccents } from './spelling';
 
 function anyWord(...phrases: string[]): RegExp {
   return new RegExp(
@@ -10,21 +10,34 @@ function anyWord(...phrases: string[]): RegExp {
 const panelWording = anyWord(
   'servings?|serve|facts|amounts? per|daily values?|dv|nrv|rdi|rda|ri|reference|established|information|quantity',
   'calories?|calorias|energy value|net (?:wt|weight)|contents|each|per|batch|lot|exp',
-  'portion|pro|tagesdosis|tagesportion|nahrwerte?|brennwert|inhalt|fullmenge|nettogewicht',
+  'portion|pro(?!-)|tagesdosis|tagesportion|nahrwerte?|inhalt|fullmenge|nettogewicht',
   'par|pour|valeurs?|vnr|poids|porcion|por|dosis|valor|valori|vrn|peso|porzione|dose|dagdosering',
 );
 
+const servingWording = anyWord(
+  'size|scoops?|(?:tea|table)spoon\\w*|tsp|tbsp|cups?|packets?|sachets?|droppers?|drops|oz|messloffel|tropfen|gouttes|gotas',
+  '(?:\\d+|one|two|three) (?:[a-z]+\\s)?(?:[ck]aps\\w*|tablet\\w*|caplets?|softgels?|gumm(?:y|ies)|gelules?|comprim\\w+|compress[ae]|perlas?|sticks?|bars?)',
+);
+
 const prose = anyWord(
-  'take|daily|day|adults?|children|your?|this|these|is|are|not|no|may|should|if|use|keep|store|consult',
-  'supports?|helps?|maintains?|directions?|warnings?|caution|suggested|manufactured|distributed|made|www|com',
+  'take|daily|day|adults?|children|your?|this|these|is|are|not|no(?!\\W*\\d)|may|should|if|use|keep|store|consult|about',
+  'supports|helps?|maintains?|directions?|warnings?|caution|suggested|manufactured|distributed|made|www|com',
   'taglich|nicht|einnehmen|ist|sind|jour|prendre|pas|est|tomar|dia|giorno|non(?!-)|niet',
 );
 
-const energyRow = /^\W*(?:energy|energie|energia|energi)\W*(?:\d.*)?$/i;
+export const energyRow =
+  /^\W*(?:calori[ea]s?|energ(?:y|i[ea]?)|brennwert)\W*(?:\d.*|\/.*)?$/i;
+
+const namedBlend =
+  /^(?:\p{Lu}\S* ){1,5}(?:Blend|Complex|Matrix|BLEND|COMPLEX|MATRIX)\W*$/u;
 
 /** Whether words are a heading, a footnote or a sentence, and so name no nutrient. */
 export function isBoilerplate(words: string): boolean {
-  return panelWording.test(words) || prose.test(words) || energyRow.test(words);
+  // A blend may be called anything: "Daily Greens Blend".
+  if (namedBlend.test(words)) return false;
+  return [panelWording, servingWording, prose, energyRow].some((wording) =>
+    wording.test(withoutAccents(words)),
+  );
 }
 
 /** Starts a paragraph that is no longer part of an ingredient list. */
@@ -43,10 +56,10 @@ export const blendName =
 export const partOfRowAbove =
   /^\W*(?:of which|equiv(?:alent|\.)?(?: to)?|provid(?:ing|es)|containing|yielding|supplying|[il]nclud(?:es|ing)|incl\.|standardi[sz]ed (?:to contain|to|for)|davon|dont|de (?:las|los) cuales|di cui|dos quais|waarvan|varav|w tym)(?!\p{L})\W*/iu;
 
-/** Ends the words before a run of amounts: "Each capsule contains", "1 Kapsel enthält". */
+/** Opens a run of nutrients: "Each capsule contains", "Pro Kapsel:", "Calories 10,". */
 export const leadIn =
-  /^.*\b(?:contains?|provides?|[il]ncludes|enthalt(?:en)?|contient|contienen?|contem|bevat)\b:?/i;
+  /^.*\b(?:(?:contains?|provides?|[il]ncludes|enthalt(?:en)?|contient|contienen?|contem|bevat)\b:?|(?:per|pro|par|por) \w+ ?:|active ingredients? ?:|calories \d+,)/i;
 
 /** Words that finish a name but are not one. */
 export const nameEnding =
-  /^(?:(?:acid|bark|berry|blend|complex|concentrate|dried|dry|ext|extract|flower|fresh|fruit|hcl|herb|hydrochloride|leaf|oil|peel|plant|powder|rhizome|root|seed|stem|whole|and)\W*)+$/i;
+  /^(?:(?:acid|bark|berry|blend|complex|concentrate|dried|dry|ext|extract|flower|fresh|fruit|hcl|herb|hydrochloride|leaf|oil|peel|plant|powder|rhizome|root|seed|stem|whole|and|from|\d+:1)\W*)+$/i;

@@ -1,13 +1,4 @@
-import type { Glyph, TextLine } from '../text-line';
-import { measureLevels } from './levels';
-
-/** A line of print, with its height down the flattened label. */
-export interface Cell {
-  glyphs: Glyph[];
-  left: number;
-  right: number;
-  level: number;
-}
+import type { Cell } from './cells';
 
 interface Link {
   from: Cell;
@@ -16,18 +7,10 @@ interface Link {
 }
 
 /** In line heights. An amount may be centered beside a name that takes two lines. */
-const maxDrift = 0.6;
+const maxDrift = 0.75;
 
 /** Chains lines into rows, left to right, and sorts the rows from the top. */
-export function findRows(lines: TextLine[], lineHeight: number): Cell[][] {
-  const levelOf = measureLevels(lines, lineHeight);
-  const cells = lines.map((line) => ({
-    glyphs: line.glyphs,
-    left: line.left,
-    right: line.right,
-    level: levelOf(line, (line.left + line.right) / 2),
-  }));
-
+export function findRows(cells: Cell[], lineHeight: number): Cell[][] {
   const next = new Map<Cell, Cell>();
   const followers = new Set<Cell>();
   const links = cells.flatMap((cell) => linksTo(cell, cells, lineHeight));

@@ -23,9 +23,15 @@ const wordsByOutline = new Map(
   knownWords.map((word) => [outlineOf(word), word]),
 );
 
+/** Text reading keeps some accents and drops most, so word lists are spelled without them. */
+export function withoutAccents(text: string): string {
+  return text.normalize('NFD').replace(/\p{M}/gu, '');
+}
+
 /** Mends misreadings such as "lodine", "Potasslum" and "VitaminBi2". */
 export function mendSpelling(text: string): string {
   return text
+    .replace(/\bVt(?= ?[A-K]\d*\b)/g, 'Vit')
     .replace(
       /(?<=^|\s)(Vitamin[ae]?|Vit\.?|[A-Z]\.)(?=[A-K](?![a-z]{2})|(?<=\.)[a-z]{4})/g,
       '$1 ',

@@ -1,0 +1,44 @@
+import { mean, sum } from '../../../statistics';
+
+/** The moves tried for each end of a column, in line heights. */
+const shifts = Array.from({ length: 41 }, (_, index) => (index - 20) / 8);
+/** How near two levels must be to count as one row, in line heights. */
+const snugDrift = 0.3;
+const maxStretch = 0.2;
+
+/**
+ * Slides and stretches a column's levels until the most of them meet a target. Moving by `leeway`
+ * costs as much as one row that misses, so a column on a flat label stays where it is.
+ */
+export function alignLevels(
+  measured: number[],
+  targets: number[],
+  { lineHeight, leeway }: { lineHeight: number; leeway: number },
+): number[] {
+  const [top, bottom] = [Math.min(...measured), Math.max(...measured)];
+
+  function fitOf(level: number): number {
+    const drift =
+      Math.min(...targets.map((target) => Math.abs(target - level))) /
+      lineHeight;
+    return Math.exp(-((drift / snugDrift) ** 2));
+  }
+
+  let best = { levels: measured, score: sum(measured.map(fitOf)) };
+  for (const topShift of shifts) {
+    for (const bottomShift of shifts) {
+      const stretch =
+        ((bottomShift - topShift) * lineHeight) / (bottom - top || 1);
+      if (Math.abs(stretch) > maxStretch) continue;
+
+      const levels = measured.map(
+        (level) => level + topShift * lineHeight + stretch * (level - top),
+      );
+      const cost =
+        mean([topShift ** 2, bottomShift ** 2]) * (lineHeight / leeway) ** 2;
+      const score = sum(levels.map(fitOf)) - cost;
+      if (score > best.score) best = { levels, score };
+    }
+  }
+  return best.levels;
+}
