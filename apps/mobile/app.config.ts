@@ -1,9 +1,50 @@
 import 'tsx/cjs';
-import type { ExpoConfig } from 'expo/config';
+import { languages, type Language } from '@lovage/content';
+import type { ConfigContext, ExpoConfig } from 'expo/config';
+import { withPlugins } from 'expo/config-plugins';
+import { systemText } from './config-plugins/system-text';
+import { withAndroidShortcuts } from './config-plugins/with-android-shortcuts';
+import { withAndroidTranslations } from './config-plugins/with-android-translations';
+import { withAppIntents } from './config-plugins/with-app-intents';
+import { withFewestPermissions } from './config-plugins/with-fewest-permissions';
+import { withIosTranslations } from './config-plugins/with-ios-translations';
+import { nativeWidgetNames, widgetNames } from './src/lib/widgets/snapshot';
 import { palettes } from './src/theme/palettes';
 
 const identifier = 'app.lovage';
 const { sage } = palettes.light;
+
+function permissionPrompts(language: Language): Record<string, string> {
+  const { camera, microphone, speech } = systemText(language).permissions;
+  return {
+    NSCameraUsageDescription: camera,
+    NSMicrophoneUsageDescription: microphone,
+    NSSpeechRecognitionUsageDescription: speech,
+  };
+}
+
+const iosWidgets = widgetNames.map((widget) => ({
+  name: nativeWidgetNames[widget],
+  displayName: systemText('en').widgets[widget].name,
+  description: systemText('en').widgets[widget].description,
+  ios: {
+    supportedFamilies:
+      widget === 'plan' ? ['systemMedium'] : ['systemSmall', 'systemMedium'],
+  },
+}));
+
+const androidWidgets = widgetNames.map((widget) => ({
+  name: nativeWidgetNames[widget],
+  label: `@string/${widget}_name`,
+  description: `@string/${widget}_description`,
+  minWidth: widget === 'plan' ? '250dp' : '110dp',
+  minHeight: '110dp',
+  targetCellWidth: widget === 'plan' ? 4 : 2,
+  targetCellHeight: 2,
+  resizeMode: 'horizontal|vertical',
+  // Android's shortest period. It is what moves a widget to the new day.
+  updatePeriodMillis: 30 * 60 * 1000,
+}));
 
 const config: ExpoConfig = {
   name: 'Lovage',
@@ -14,9 +55,17 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: identifier },
+  locales: Object.fromEntries(
+    languages.map((language) => [
+      language,
+      { ios: permissionPrompts(language) },
+    ]),
+  ),
+  ios: { bundleIdentifier: identifier, infoPlist: permissionPrompts('en') },
   android: {
     package: identifier,
+    // A backup would take the scheduled reminders, which name supplements and habits.
+    allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/sprig.png',
       monochromeImage: './assets/sprig.png',
@@ -39,9 +88,30 @@ const config: ExpoConfig = {
         color: palettes.light.positive,
       },
     ],
-    'expo-secure-store',
-    'expo-localization',
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-localization', { supportedLocales: languages }],
+    ['expo-audio', { enableBackgroundPlayback: true }],
+    'expo-camera',
+    ['expo-image-picker', { photosPermission: false }],
+    'expo-speech-recognition',
+    [
+      'expo-widgets',
+      {
+        bundleIdentifier: `${identifier}.widgets`,
+        groupIdentifier: `group.${identifier}`,
+        widgets: iosWidgets,
+      },
+    ],
+    ['react-native-android-widget', { widgets: androidWidgets }],
   ],
 };
 
-export default config;
+// Expo runs plugins in reverse, so these see what the libraries' plugins have made.
+export default (context: ConfigContext): ExpoConfig =>
+  withPlugins({ ...context.config, ...config }, [
+    withAppIntents,
+    withIosTranslations,
+    [withAndroidShortcuts, identifier],
+    withAndroidTranslations,
+    withFewestPermissions,
+  ]);

@@ -7,4 +7,11 @@ void preventAutoHideAsync();
 
 const services = createNativeServices();
 
+/** A new install has no snapshot yet, and a phone restored from a backup can have an old one. */
+async function blankWidgetsUntilAccepted(): Promise<void> {
+  if (!services.secrets.get('noticeAccepted')) await services.widgets.clear();
+}
+
+void blankWidgetsUntilAccepted();
+
 registerRootComponent(() => <Lovage services={services} />);

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSettings, useUpdateSettings } from '@/hooks/use-settings';
 import { useFormats } from '@/i18n/use-language';
 import { glucoseUnits } from '@/lib/settings/settings';
+import { VoiceLanguageRow } from '../commands/voice-language-row';
 import { ChoiceRow } from '../ui/choice-sheet';
 import { Row } from '../ui/row';
 import { Screen } from '../ui/screen';
@@ -34,6 +35,7 @@ export function SettingsScreen(): ReactNode {
             value={settings.lang}
             onChange={(lang) => update({ lang })}
           />
+          <VoiceLanguageRow />
           <ChoiceRow
             {...unitsChoice(t)}
             value={settings.units}

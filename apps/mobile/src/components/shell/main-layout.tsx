@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
+import { useAssistantCommands } from '@/hooks/commands/use-assistant-commands';
 import { useNotificationTaps } from '@/hooks/notifications/use-notification-taps';
+import { useCookTimerAlarms } from '@/hooks/recipes/use-cook-timer-alarms';
 import { useReminders } from '@/hooks/reminders/use-reminders';
+import { useWidgetRefresh } from '@/hooks/widgets/use-widget-refresh';
 import { ScreenStack } from './screen-stack';
 
 export function MainLayout(): ReactNode {
@@ -16,5 +19,8 @@ export function MainLayout(): ReactNode {
 function BackgroundWork(): ReactNode {
   useNotificationTaps();
   useReminders();
+  useCookTimerAlarms();
+  useAssistantCommands();
+  useWidgetRefresh();
   return null;
 }

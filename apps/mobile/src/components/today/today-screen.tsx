@@ -4,6 +4,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '@/hooks/use-clock';
 import { useFormats } from '@/i18n/use-language';
+import {
+  MicrophoneButton,
+  MicrophoneClearance,
+} from '../commands/microphone-button';
+import { TodaysMeals } from '../planner/todays-meals';
 import { BlockedRemindersBanner } from '../reminders/blocked-reminders-banner';
 import { IconButton } from '../ui/icon-button';
 import { TabScreen } from '../ui/screen';
@@ -31,11 +36,14 @@ export function TodayScreen(): ReactNode {
     >
       <ScrollBody>
         <WaterProgress today={today} />
+        <TodaysMeals />
         <BlockedRemindersBanner />
         <SupplementChecklist today={today} />
         <HabitChecklist today={today} />
         <TodaysWins today={today} />
+        <MicrophoneClearance />
       </ScrollBody>
+      <MicrophoneButton />
     </TabScreen>
   );
 }

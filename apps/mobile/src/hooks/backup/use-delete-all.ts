@@ -9,7 +9,15 @@ import { useWrite } from '../use-write';
 /** With the settings gone, the notice gate returns to onboarding. */
 export function useDeleteAll(): () => Promise<void> {
   const { t } = useTranslation();
-  const { dialogs, documents, notifications, photos, secrets } = useServices();
+  const {
+    assistant,
+    dialogs,
+    documents,
+    notifications,
+    photos,
+    secrets,
+    widgets,
+  } = useServices();
   const { db } = useStorage();
   const confirm = useConfirm();
   const write = useWrite();
@@ -20,6 +28,8 @@ export function useDeleteAll(): () => Promise<void> {
     () => photos.clear(),
     () => documents.clear(),
     () => notifications.clear(),
+    () => widgets.clear(),
+    () => assistant.clear(),
     () => secrets.clear(),
   ];
 

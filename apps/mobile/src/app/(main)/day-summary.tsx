@@ -1,0 +1,1 @@
+export { DaySummaryScreen as default } from '@/components/commands/day-summary-screen';
