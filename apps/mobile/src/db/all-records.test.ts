@@ -123,6 +123,13 @@ describe('deleting all', () => {
     },
   );
 
+  it('leaves no deleted row readable even before the file is rewritten', async () => {
+    const { sqlite, write } = await filledStorage();
+    write(deleteAllRecords);
+
+    expect(Buffer.from(sqlite.export()).includes('Zoë')).toBe(false);
+  });
+
   it('still announces the writes that follow', async () => {
     const { db, write, replace, versionOf } = await filledStorage();
     write(deleteAllRecords);

@@ -20,12 +20,14 @@ export function replaceAllRecords(db: Database, records: Records): void {
 }
 
 export function deleteAllRecords(db: Database): void {
+  // Zeroes the rows as they go. It answers with a row, which `run` would leave half read on the phone.
+  db.all(sql`PRAGMA secure_delete = ON`);
   emptyTables(db);
   db.run(sql`DELETE FROM sqlite_sequence`);
 }
 
 /**
- * Rewrites the file without its free pages, where deleted rows can still be read.
+ * Rewrites the file without its free pages, where rows deleted earlier can still be read.
  * SQLite refuses inside a transaction, and while any statement is only half read.
  */
 export function eraseDeletedRecords(db: Database): void {

@@ -108,11 +108,11 @@ it('opens a keyboard that has a minus key', async () => {
 it.each([
   ['Value', '12abc', 'Enter a number only, without letters or a unit.'],
   [
-    'Reference range, low end',
+    'Low end of the range (optional)',
     '100',
     'The high end can’t be below the low end.',
   ],
-])('refuses "%s" as %s', async (field, text, message) => {
+])('refuses a %s of "%s"', async (field, text, message) => {
   const { db } = await launch('/labs/edit?id=1', withGlucose);
   await type(field, text);
   await tap('Save');

@@ -26,7 +26,7 @@ const usedPhone = {
 };
 
 async function turnReminders(isOn) {
-  fireEvent(control('Reminders'), 'valueChange', isOn);
+  fireEvent(screen.getByLabelText('Reminders'), 'valueChange', isOn);
   await wait(0);
 }
 

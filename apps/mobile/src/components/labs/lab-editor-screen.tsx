@@ -18,6 +18,8 @@ import { EarlierTests } from './earlier-tests';
 const signedKeyboard =
   Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
+const rangeEnds = ['refLow', 'refHigh'] as const;
+
 export function LabEditorScreen(): ReactNode {
   const result = useEditedLabResult();
   return result === 'gone' ? (
@@ -58,24 +60,18 @@ function LabEditor({ result }: { result: LabResult | undefined }): ReactNode {
         control={control}
         name="unit"
         label={t('common.unit')}
-        placeholder={t('labs.optional')}
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <TextField
-        control={control}
-        name="refLow"
-        label={t('labs.low')}
-        placeholder={t('labs.optional')}
-        keyboardType={signedKeyboard}
-      />
-      <TextField
-        control={control}
-        name="refHigh"
-        label={t('labs.high')}
-        placeholder={t('labs.optional')}
-        keyboardType={signedKeyboard}
-      />
+      {rangeEnds.map((name) => (
+        <TextField
+          key={name}
+          control={control}
+          name={name}
+          label={t(`labs.${name}`)}
+          keyboardType={signedKeyboard}
+        />
+      ))}
       <DayField control={control} name="date" label={t('common.date')} />
     </EditorScreen>
   );

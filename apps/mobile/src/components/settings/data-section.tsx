@@ -37,7 +37,10 @@ export function DataSection(): ReactNode {
           detail={t(`backup.${name}.detail`)}
           leading={
             name === running && (
-              <ActivityIndicator aria-label={t('backup.working')} color={ink} />
+              <ActivityIndicator
+                accessibilityLabel={t('backup.working')}
+                color={ink}
+              />
             )
           }
           onPress={() => start(name)}

@@ -24,7 +24,8 @@ export function RemindersSwitch(): ReactNode {
       <View className={rowClasses}>
         <RowText {...t('settings.reminders', { returnObjects: true })} />
         <Switch
-          aria-label={t('settings.reminders.title')}
+          // Unlike View, Switch doesn't read aria-label.
+          accessibilityLabel={t('settings.reminders.title')}
           value={remindersOn}
           onValueChange={turn}
           hitSlop={12}

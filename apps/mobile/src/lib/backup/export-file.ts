@@ -21,7 +21,7 @@ const headerSchema = z.object({
 });
 
 const backupSchema = z.object({
-  version: z.literal(version),
+  version: z.int().check(z.positive()),
   exportedAt: z.iso.datetime(),
   tables: recordsSchema,
 });
@@ -51,7 +51,7 @@ export function readExportFile(text: string): Backup | FileFault {
   try {
     file = JSON.parse(json);
   } catch {
-    return faultOfBrokenJson(json);
+    return startsLikeAnExport(json) ? 'cutOff' : 'foreign';
   }
 
   const header = headerSchema.safeParse(file).data;
@@ -63,12 +63,10 @@ export function readExportFile(text: string): Backup | FileFault {
   return backup && isConsistent(backup.tables) ? backup : 'damaged';
 }
 
-/** An export names its format first, and ends by closing its last table. */
-function faultOfBrokenJson(json: string): FileFault {
-  const isOurs =
+/** An export names its format first, though it may be cut off even before that. */
+function startsLikeAnExport(json: string): boolean {
+  return (
     json.slice(0, 100).includes(format) ||
-    JSON.stringify({ format }).startsWith(json);
-
-  if (!isOurs) return 'foreign';
-  return /]\s*}\s*}$/.test(json.slice(-100)) ? 'damaged' : 'cutOff';
+    JSON.stringify({ format }).startsWith(json)
+  );
 }

@@ -7,6 +7,7 @@ import { hasOrderedRange, labValueRange } from '../labs/lab-result';
 import { qualityRange, severityRange } from '../logs/entry-form';
 import { glucoseScales } from '../logs/glucose';
 import { waterRange } from '../logs/water';
+import { boostRange, servingsRange } from '../recipes/portion';
 import { glucoseUnits, unitSystems } from '../settings/settings';
 import { waterGoalRange } from '../settings/water-goal';
 import { voiceLanguages } from '../voice/voice-languages';
@@ -33,14 +34,15 @@ const labValue = number(labValueRange);
 // A streak is counted day by day, so a habit's dates must not lie ages apart.
 const inOurTime = z.regex(/^(19|20|21)/);
 
-const weekdays = z
-  .array(integer({ min: 0, max: 6 }))
-  .check(z.refine((days) => new Set(days).size === days.length));
+const weekdays = z.array(integer({ min: 0, max: 6 })).check(
+  z.minLength(1),
+  z.refine((days) => new Set(days).size === days.length),
+);
 
 const portion = {
   recipeId: name,
-  servings: number({ min: 0.5, max: 12 }).check(z.multipleOf(0.5)),
-  proteinBoost_g: integer({ min: 0, max: 30 }).check(z.multipleOf(10)),
+  servings: number(servingsRange).check(z.multipleOf(servingsRange.step)),
+  proteinBoost_g: number(boostRange).check(z.multipleOf(boostRange.step)),
 };
 
 const grocery = {

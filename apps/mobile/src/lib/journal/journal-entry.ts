@@ -52,7 +52,7 @@ export function excerptOf({
   reflection,
   body,
 }: JournalValues): string {
-  const text = [gratitude, reflection, body].filter(Boolean).join(' · ');
+  const text = [gratitude, reflection, body].filter(Boolean).join(' ');
   // Unlike `slice`, this never cuts an emoji in half.
   const [start = ''] = /^[^]{0,160}/u.exec(text) ?? [];
 
