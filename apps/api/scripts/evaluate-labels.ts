@@ -43,7 +43,7 @@ await runCommand(async () => {
   );
   if (photos.length === 0) throw new Error(`${folder} holds no JPEG.`);
 
-  const reader = startLabelReader(readSettings(process.env), pino());
+  const reader = await startLabelReader(readSettings(process.env), pino());
   const total: LabelScore = { right: [], missed: [], wrong: [] };
   for (const photo of photos) {
     const { right, missed, wrong } = await scorePhoto(

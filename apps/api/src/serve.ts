@@ -15,7 +15,7 @@ export async function serve(
     logger,
   }: { settings: Settings; storage: Storage; logger: Logger },
 ): Promise<void> {
-  const labelReader = startLabelReader(settings, logger);
+  const labelReader = await startLabelReader(settings, logger);
   const app = createApp({
     storage,
     labelReader,

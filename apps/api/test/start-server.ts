@@ -14,7 +14,7 @@ export interface TestServer {
 export async function startTestServer(): Promise<TestServer> {
   const settings = readSettings({ HOST: '127.0.0.1', PORT: '0' });
   const logger = pino({ level: 'error' });
-  const labelReader = startLabelReader(settings, logger);
+  const labelReader = await startLabelReader(settings, logger);
   const app = createApp({
     storage: createSampleStorage(settings),
     labelReader,

@@ -3,11 +3,11 @@ import { expect, it, onTestFinished } from 'vitest';
 import { readSettings } from '../../settings';
 import { startLabelReader } from './label-reader';
 
-const photo = Uint8Array.of(1);
+const photo = Buffer.from('photo');
 
-function startReader() {
+async function startReader() {
   const worker = new URL('../../../test/crashing-worker.js', import.meta.url);
-  const reader = startLabelReader(
+  const reader = await startLabelReader(
     readSettings({ SCAN_WORKERS: '1', SCAN_QUEUE: '1' }),
     pino({ enabled: false }),
     worker,
@@ -17,7 +17,7 @@ function startReader() {
 }
 
 it('turns a scan away when the worker and the queue are full', async () => {
-  const reader = startReader();
+  const reader = await startReader();
 
   expect(
     await Promise.all([
@@ -29,8 +29,8 @@ it('turns a scan away when the worker and the queue are full', async () => {
 });
 
 it('replaces a worker that crashes', async () => {
-  const reader = startReader();
-  await expect(reader.read(new Uint8Array())).rejects.toThrow('exited');
+  const reader = await startReader();
+  await expect(reader.read(Buffer.from('crash'))).rejects.toThrow('exited');
 
   expect(await reader.read(photo)).toEqual([]);
 });

@@ -17,11 +17,11 @@ export interface WorkerSettings {
 }
 
 /** Reads labels on worker threads, since a scan takes seconds. The pool replaces a worker that dies. */
-export function startLabelReader(
+export async function startLabelReader(
   { SCAN_WORKERS, SCAN_THREADS, SCAN_QUEUE }: Settings,
   logger: Logger,
   worker = new URL('worker-entry.js', import.meta.url),
-): LabelReader {
+): Promise<LabelReader> {
   const pool = new Piscina<Uint8Array, ScanOutcome>({
     filename: worker.href,
     minThreads: SCAN_WORKERS,
@@ -31,6 +31,10 @@ export function startLabelReader(
   pool.on('error', (error) =>
     logger.error({ err: error }, 'A scan worker failed'),
   );
+
+  // An empty photo each waits for the workers' models. Closing while they load aborts the process.
+  await Promise.all(pool.threads.map(() => pool.run(new Uint8Array())));
+
   let openScans = 0;
 
   return {

@@ -8,7 +8,7 @@ export interface Picture {
   height: number;
 }
 
-export function decodeJpeg(jpeg: Uint8Array): Promise<Picture> {
+export async function decodeJpeg(jpeg: Uint8Array): Promise<Picture> {
   return render(sharp(jpeg, { autoOrient: true, failOn: 'error' }));
 }
 

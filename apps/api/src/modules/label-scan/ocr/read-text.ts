@@ -17,8 +17,6 @@ const glancePixels = 700_000;
 const closeUpPixels = 2_000_000;
 const idealLineHeight = 40;
 const toleratedTilt = 3;
-/** In line heights. Anything shorter than one digit is print that runs up the side of the label. */
-const minStripLength = 0.85;
 /** Bounds the time of a scan. The unit is line heights, each of which holds two or three letters. */
 const maxPrintLength = 2600;
 const maxLines = 400;
@@ -40,8 +38,8 @@ export async function readText(
     ? await rotate(closeUp, 180)
     : closeUp;
   const strips = (await detectMarks(models, upright))
-    .map(toStrip)
-    .filter((strip) => lengthOf(strip) > minStripLength);
+    .filter(runsAcross)
+    .map(toStrip);
   if (strips.length > maxLines || sum(strips.map(lengthOf)) > maxPrintLength)
     return 'too-much-text';
 
@@ -70,7 +68,9 @@ async function levelPrint(
   const quarterTurn = Math.round(tilt / 90) * 90;
   const turn =
     Math.abs(tilt - quarterTurn) < toleratedTilt ? quarterTurn : tilt;
-  return turn === 0 ? glance : glanceAt(models, await rotate(photo, -turn));
+  const level =
+    turn === 0 ? glance : await glanceAt(models, await rotate(photo, -turn));
+  return { ...level, marks: level.marks.filter(runsAcross) };
 }
 
 async function zoomToPrint({ photo, small, marks }: Glance): Promise<Picture> {
@@ -122,6 +122,11 @@ async function isUpsideDown(
 
 function scaleToFill({ width, height }: Picture, pixels: number): number {
   return Math.sqrt(pixels / (width * height));
+}
+
+/** A line that is narrower than one digit is print that runs up the side of the label. */
+function runsAcross(mark: Mark): boolean {
+  return lengthOf(toStrip(mark)) > 0.85;
 }
 
 function lengthOf({ left, right, height }: Strip): number {

@@ -1,5 +1,11 @@
 import { mean, sum } from '../../../statistics';
 
+export interface Target {
+  level: number;
+  /** What meeting this target is worth. An ordinary row is 1. */
+  worth: number;
+}
+
 /** The moves tried for each end of a column, in line heights. */
 const shifts = Array.from({ length: 41 }, (_, index) => (index - 20) / 8);
 /** How near two levels must be to count as one row, in line heights. */
@@ -12,16 +18,17 @@ const maxStretch = 0.2;
  */
 export function alignLevels(
   measured: number[],
-  targets: number[],
+  targets: Target[],
   { lineHeight, leeway }: { lineHeight: number; leeway: number },
 ): number[] {
   const [top, bottom] = [Math.min(...measured), Math.max(...measured)];
 
   function fitOf(level: number): number {
-    const drift =
-      Math.min(...targets.map((target) => Math.abs(target - level))) /
-      lineHeight;
-    return Math.exp(-((drift / snugDrift) ** 2));
+    const fits = targets.map((target) => {
+      const drift = (target.level - level) / lineHeight;
+      return target.worth * Math.exp(-((drift / snugDrift) ** 2));
+    });
+    return Math.max(...fits);
   }
 
   let best = { levels: measured, score: sum(measured.map(fitOf)) };

@@ -39,8 +39,8 @@ const number = [
   String.raw`(?<!\p{L})[oli](?:[.,]?\d+)*`,
 ].join('|');
 
-/** Digits that finish a name, as in "B12", "Q10" or "Omega 3", start no amount. */
-const insideName = String.raw`\d[.,]?|\p{L}-|(?:\b|vitamin[ae]?|co)(?:d(?=[23])|k(?=[12])|[bq] ?)|(?:omega|type) ?`;
+/** Digits that finish a number or a name, as in "1. 5", "B12" or "Omega 3", start no amount. */
+const insideName = String.raw`\d[.,]?|(?:^|\s)\d+[.,] |\p{L}-|(?:\b|vitamin[ae]?|co)(?:d(?=[23])|k(?=[12])|[bq] ?)|(?:omega|type) ?`;
 const anyUnit = unitSpellings.map(([, spelling]) => spelling).join('|');
 const equivalence = 'RAE|DFE|NE|RE|[aα]-? ?TE';
 
@@ -137,5 +137,9 @@ function isDoubtful(
     /^[1-9]\d{0,2}[.,]\d\d[1-9]$/.test(text) &&
     text.includes(decimalMark) &&
     unit !== 'g';
-  return lostItsMark || fractionOrLeaderDot || decimalsOrThousands;
+  // "5 × 10⁹ CFU" is read as "5 x 109 CFU".
+  const isPowerOfTen = unit === 'CFU' && /^\d{1,4}$/.test(text);
+  return (
+    lostItsMark || fractionOrLeaderDot || decimalsOrThousands || isPowerOfTen
+  );
 }

@@ -1,7 +1,9 @@
 import { median } from '../../../statistics';
 import { textOf, type Glyph, type TextLine } from '../text-line';
-import { alignLevels } from './align-levels';
+import { alignLevels, type Target } from './align-levels';
 import { findAmounts, hasNutrientAmount } from './amounts';
+import { bracketDepthAt } from './brackets';
+import { kindOf } from './kinds';
 import { measureLevels } from './levels';
 import { toName } from './names';
 import { energyRow, leadIn } from './phrases';
@@ -16,14 +18,13 @@ export interface Cell {
 
 /** In line heights. */
 const maxStackGap = 5;
-const leewayPerBend = 1.4;
 
 /**
  * Gives each line its level. No print shows how rows run across the gap between names and numbers,
  * so each column of numbers then slides to where it lines up best with the names.
  */
 export function placeCells(lines: TextLine[], lineHeight: number): Cell[] {
-  const { levelOf, bend } = measureLevels(lines, lineHeight);
+  const { levelOf, doubt } = measureLevels(lines, lineHeight);
   const cells = lines
     .map((line) => ({ ...line, level: levelOf(line) }))
     .sort((a, b) => a.level - b.level);
@@ -33,23 +34,45 @@ export function placeCells(lines: TextLine[], lineHeight: number): Cell[] {
   );
 
   for (const stack of stackNumbers(cells, lineHeight)) {
-    const partners = stack.every(isPercentage) ? amounts : names;
-    const beside = partners.filter((name) =>
-      stack.some((cell) => isBeside(name, cell, lineHeight)),
+    alignStack(
+      stack,
+      stack.every(isPercentage) ? amounts : names,
+      lineHeight,
+      doubt,
     );
-    if (beside.length === 0) continue;
-
-    const gap =
-      median(stack.map(({ left }) => left)) -
-      median(beside.map(({ right }) => right));
-    const levels = alignLevels(
-      stack.map(({ level }) => level),
-      beside.map(({ level }) => level),
-      { lineHeight, leeway: leewayPerBend * bend * gap },
-    );
-    stack.forEach((cell, index) => (cell.level = levels[index] ?? cell.level));
   }
   return cells;
+}
+
+function alignStack(
+  stack: Cell[],
+  partners: Cell[],
+  lineHeight: number,
+  doubt: number,
+): void {
+  const beside = partners.filter((partner) =>
+    stack.some((cell) => isBeside(partner, cell, lineHeight)),
+  );
+  if (beside.length === 0) return;
+
+  const gap =
+    median(stack.map(({ left }) => left)) -
+    median(beside.map(({ right }) => right));
+  const measured = stack.map(({ level }) => level);
+  const levels = alignLevels(measured, beside.map(toTarget), {
+    lineHeight,
+    leeway: doubt * gap,
+  });
+  for (const [index, cell] of stack.entries())
+    cell.level = levels[index] ?? cell.level;
+}
+
+/** A vitamin or mineral surely has an amount, while other words may be a heading or half a name. */
+function toTarget({ glyphs, level }: Cell): Target {
+  const text = textOf(glyphs);
+  const isSure =
+    kindOf(toName(text) ?? '') !== 'ingredient' && bracketDepthAt(text) === 0;
+  return { level, worth: isSure ? 1.5 : 1 };
 }
 
 function awaitsAmount({ glyphs }: Cell): boolean {

@@ -10,8 +10,8 @@ interface Slope extends Point {
 export interface Levels {
   /** How far down the label a strip would be if the label were flat and level. */
   levelOf(strip: Strip): number;
-  /** How much the slope of the print varies. It is near zero on a flat label. */
-  bend: number;
+  /** How far off the slope may be where there is no print. It is near zero on a flat label. */
+  doubt: number;
 }
 
 const maxSlope = 0.6;
@@ -39,7 +39,11 @@ export function measureLevels(strips: Strip[], lineHeight: number): Levels {
     }
     return y;
   }
-  return { levelOf, bend: Math.sqrt(covariance(slopes, 'slope', 'slope')) };
+
+  const bend = Math.sqrt(covariance(slopes, 'slope', 'slope'));
+  const evidence =
+    Math.sqrt(sum(slopes.map(({ weight }) => weight))) / lineHeight;
+  return { levelOf, doubt: 1.4 * bend + 0.1 / Math.max(evidence, 1) };
 }
 
 function slopesAlong({ path }: Strip): Slope[] {

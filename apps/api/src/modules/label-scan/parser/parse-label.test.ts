@@ -56,6 +56,8 @@ describe('a row', () => {
     ],
     ['a dot before it could be a point', 'Copper   .5 mg', 'Copper'],
     ['it has run into the name', 'Vitamin B126 mcg', 'Vitamin B126'],
+    ['it is a power of ten', 'Lactobacillus   5 x 109 CFU', 'Lactobacillus'],
+    ['a space has split its decimals', 'Manganese   1. 8 mg', 'Manganese'],
     ['only a percentage is printed', 'Calcium   2%', 'Calcium'],
   ])('gives no amount when %s', (_, row, name) => {
     expect(read(row)).toEqual([name]);

@@ -1,19 +1,13 @@
 import type { Nutrient } from '@lovage/shared';
 import { median } from '../../../statistics';
 import type { TextLine } from '../text-line';
-import {
-  decimalMarkOf,
-  measuresNutrient,
-  valueOf,
-  type DecimalMark,
-} from './amounts';
+import { decimalMarkOf, type DecimalMark } from './amounts';
 import { placeCells } from './cells';
 import {
   dropBarePercentages,
   dropPerHundredColumn,
   findColumns,
 } from './columns';
-import { isMisread } from './daily-values';
 import { hasAmount, toEntries, type Entry } from './entries';
 import { kindOf } from './kinds';
 import { attachLeadingAmounts } from './leading-amounts';
@@ -22,11 +16,10 @@ import { isList, readBlendMembers, readIngredientLists } from './lists';
 import { keepFirstLanguage, toName } from './names';
 import { blendName } from './phrases';
 import { findRows } from './rows';
+import { trustedAmount } from './trusted-amount';
 import { joinSpacedWords, joinWrappedNames } from './wrapping';
 
 type Reading = Omit<Nutrient, 'kind'>;
-
-const minDigitConfidence = 0.6;
 
 /** Turns the lines on a label into its nutrients: the panel's rows, then the ingredient lists. */
 export function parseLabel(allLines: TextLine[]): Nutrient[] {
@@ -57,16 +50,15 @@ function readPanel(column: Entry[], decimalMark: DecimalMark): Reading[] {
     const name = toName(entry.words);
     if (!name) return [];
 
-    const below = column.slice(index + 1);
-    if (hasAmount(entry)) {
-      const isBlend = blendName.test(name) || isList(below[0]?.words ?? '');
-      const members = isBlend ? readBlendMembers(below) : [];
-      return [
-        readAmount(name, entry, decimalMark),
-        ...members.map(withoutAmount),
-      ];
+    if (!hasAmount(entry)) {
+      return isRowWithoutAmount(name, column, index) ? withoutAmount(name) : [];
     }
-    return isRowWithoutAmount(name, column, index) ? [withoutAmount(name)] : [];
+
+    const amount = trustedAmount(name, entry.amounts, decimalMark);
+    const row = amount ? { name, ...amount } : withoutAmount(name);
+    const below = column.slice(index + 1);
+    const isBlend = blendName.test(name) || isList(below[0]?.words ?? '');
+    return isBlend ? [row, ...readBlendMembers(below).map(withoutAmount)] : row;
   });
 }
 
@@ -85,25 +77,6 @@ function isRowWithoutAmount(
   return rowsWithNumbers >= (kindOf(name) === 'ingredient' ? 2 : 1);
 }
 
-/** A wrong amount is worse than none, so any doubt leaves it for the user to fill in. */
-function readAmount(
-  name: string,
-  { amounts }: Entry,
-  decimalMark: DecimalMark,
-): Reading {
-  const printed = amounts.find(measuresNutrient);
-  const amount = printed ? valueOf(printed, decimalMark) : null;
-  if (!printed || amount === null || printed.confidence < minDigitConfidence)
-    return withoutAmount(name);
-
-  const next = amounts[amounts.indexOf(printed) + 1];
-  const percentage = next?.unit === '%' ? valueOf(next, decimalMark) : null;
-  if (isMisread(name, amount, printed.unit, percentage))
-    return withoutAmount(name);
-
-  return { name, amount, unit: printed.unit };
-}
-
 function withoutAmount(name: string): Reading {
   return {
     name: name.replace(/^[\d.,]+% | [\d.,]+ ?%$/, ''),
@@ -114,21 +87,16 @@ function withoutAmount(name: string): Reading {
 
 /** A name without an amount adds nothing to the same name with one. */
 function withoutRepeats(readings: Reading[]): Reading[] {
-  return readings.filter((reading) => {
-    const namesakes = readings.filter(
-      ({ name }) => name.toLowerCase() === reading.name.toLowerCase(),
-    );
-    if (
-      reading.amount === null &&
-      namesakes.some(({ amount }) => amount !== null)
-    )
-      return false;
-    return (
-      reading ===
-      namesakes.find(
-        ({ amount, unit }) =>
-          amount === reading.amount && unit === reading.unit,
-      )
-    );
-  });
+  const measuredNames = new Set(
+    readings
+      .filter(({ amount }) => amount !== null)
+      .map(({ name }) => name.toLowerCase()),
+  );
+  const distinct = new Map<string, Reading>();
+  for (const reading of readings) {
+    const name = reading.name.toLowerCase();
+    if (reading.amount === null && measuredNames.has(name)) continue;
+    distinct.set(`${name} ${reading.amount} ${reading.unit}`, reading);
+  }
+  return [...distinct.values()];
 }

@@ -11,7 +11,7 @@ const panelWording = anyWord(
   'servings?|serve|facts|amounts? per|daily values?|dv|nrv|rdi|rda|ri|reference|established|information|quantity',
   'calories?|calorias|energy value|net (?:wt|weight)|contents|each|per|batch|lot|exp',
   'portion|pro(?!-)|tagesdosis|tagesportion|nahrwerte?|inhalt|fullmenge|nettogewicht',
-  'par|pour|valeurs?|vnr|poids|porcion|por|dosis|valor|valori|vrn|peso|porzione|dose|dagdosering',
+  'par|pour|valeurs?|vnr|poids|porcion|por|dosis|valor|valori|vrn|nett?o|porzione|dose|dagdosering',
 );
 
 const servingWording = anyWord(
