@@ -13,12 +13,12 @@ export const commandKinds: CommandKind[] = [
   'daySummary',
 ];
 
-const translations: Partial<Record<VoiceLanguage, { system: SystemText }>> =
+const translations: Partial<Record<VoiceLanguage, { system?: SystemText }>> =
   appStrings;
 
 /** Permission prompts and widget names, which the phone shows in its own language. */
 export function systemText(language: VoiceLanguage): SystemText {
-  return (translations[language] ?? appStrings.en).system;
+  return translations[language]?.system ?? appStrings.en.system;
 }
 
 export function commandTitle(
