@@ -119,28 +119,29 @@ it("wants a counted ingredient's plural forms, but not the English synonyms", ()
   ]);
 });
 
-it('names a screen file that a language lacks', () => {
-  write('locales/en/app/garden.json', { title: 'Garden' });
+it('names a screen string that a language lacks', () => {
+  write('locales/en/app.json', { garden: 'Garden' });
+  write('locales/de/app.json', {});
 
-  expect(faultsOf('locales/de/app/garden.json', 'de')).toEqual([
-    'missing file',
+  expect(faultsOf('locales/de/app.json', 'de')).toEqual([
+    'garden: missing string',
   ]);
 });
 
 it('refuses a health claim on a screen', () => {
-  write('locales/en/app/garden.json', { title: 'Herbs that heal' });
+  write('locales/en/app.json', { title: 'Herbs that heal' });
 
-  expect(faultsOf('locales/en/app/garden.json')).toEqual([
+  expect(faultsOf('locales/en/app.json')).toEqual([
     'title: health claim "heal"',
   ]);
 });
 
 it('lets the notice use the claim words', () => {
-  write('locales/en/app/notice.json', {
-    body: 'Lovage does not treat or cure anything.',
+  write('locales/en/app.json', {
+    notice: { purpose: 'Lovage does not treat or cure anything.' },
   });
 
-  expect(faultsOf('locales/en/app/notice.json')).toEqual([]);
+  expect(faultsOf('locales/en/app.json')).toEqual([]);
 });
 
 it('checks the workouts too', () => {

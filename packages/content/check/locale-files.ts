@@ -2,7 +2,7 @@ import type { ZodType } from 'zod';
 import type { Dish } from '../src/dish';
 import type { Language } from '../src/languages';
 import { faultsIn, type Fault } from './fault';
-import { listJsonFiles, readData } from './read-data';
+import { readData } from './read-data';
 import {
   ingredientTextsSchema,
   recipeTextsSchema,
@@ -12,7 +12,7 @@ import { flatten, type Strings } from './string-tree';
 import { checkTranslation, checkWording } from './translation-rules';
 
 /** The notice has to say that the app does not treat or cure. */
-const noticeFile = 'app/notice.json';
+const noticePrefix = 'notice.';
 
 /** A file that each language has its own copy of. */
 interface LocaleFile {
@@ -38,9 +38,7 @@ export function checkLanguage(
     localeFile('ingredients.json', ingredientTextsSchema),
     ...(language === 'en' ? [] : [recipesFile(dishes)]),
     localeFile('wellness.json', stringTreeSchema),
-    ...listJsonFiles(dataDir, 'locales/en/app').map((name) =>
-      localeFile(`app/${name}`, stringTreeSchema),
-    ),
+    localeFile('app.json', stringTreeSchema),
   ];
   return files.flatMap((file) => checkFile(dataDir, language, file));
 }
@@ -68,13 +66,16 @@ function checkFile(
     return [{ file, message: 'its English file is missing or invalid' }];
 
   const strings = flatten(value);
+  const outsideNotice = new Map(
+    [...strings].filter(([path]) => !path.startsWith(noticePrefix)),
+  );
   return faultsIn(file, [
     ...checkTranslation(
       comparable(flatten(english)),
       comparable(strings),
       language,
     ),
-    ...(name === noticeFile ? [] : checkWording(strings, language)),
+    ...checkWording(outsideNotice, language),
   ]);
 }
 

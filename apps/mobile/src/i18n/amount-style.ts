@@ -14,6 +14,11 @@ export function createAmountStyle(
     withUnit: (amount, unit, count) =>
       t(`amounts.of.${unit}`, { amount, count }),
     withCounter: (amount, counter) => t('amounts.counted', { amount, counter }),
+    withName: (amount, name, isCount) =>
+      t(isCount ? 'amounts.countWithName' : 'amounts.withName', {
+        amount,
+        name,
+      }),
     trace: (trace) => t(`amounts.${trace}`),
   };
 }

@@ -89,6 +89,6 @@ export function stockText(
 
   const text = heldText(grocery, style);
   return grocery.unit === 'piece' && grocery.canonicalKey
-    ? t('amounts.withName', text)
+    ? text.phrase
     : text.amount;
 }

@@ -2,14 +2,13 @@ import Check from 'lucide-react-native/icons/check';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { NamedAmount } from '@/lib/amounts/amount-text';
 import type { Availability } from '@/lib/pantry/stock';
 import { Badge } from '../ui/badge';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 
-interface IngredientRowProps {
-  amount: string;
-  name: string;
+interface IngredientRowProps extends NamedAmount {
   added?: string | null;
   note?: string | undefined;
   availability?: Availability | undefined;
@@ -18,13 +17,14 @@ interface IngredientRowProps {
 export const IngredientRow = memo(function IngredientRow({
   amount,
   name,
+  phrase,
   added,
   note,
   availability,
 }: IngredientRowProps): ReactNode {
   const { t } = useTranslation();
   const spoken = [
-    t('amounts.withName', { amount, name }),
+    phrase,
     added && t('recipe.boost.includes', { amount: added }),
     note,
     availability && t(`recipe.availability.${availability}`),

@@ -15,9 +15,7 @@ export function StepsSection({ steps }: { steps: Step[] }): ReactNode {
           key={number}
           number={number}
           text={text}
-          amounts={lines
-            .map(({ amount, name }) => t('amounts.withName', { amount, name }))
-            .join(' · ')}
+          amounts={lines.map((line) => line.phrase).join(' · ')}
         />
       ))}
     </Section>

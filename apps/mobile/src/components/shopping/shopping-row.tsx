@@ -22,7 +22,7 @@ export const ShoppingRow = memo(function ShoppingRow({
   const { t } = useTranslation();
   const style = useAmountStyle();
   const { check } = useShoppingActions();
-  const text = toBuyText(item, style);
+  const { name, phrase } = toBuyText(item, style);
   const held =
     item.source === 'plan'
       ? heldInOtherUnits(item, pantry).map(
@@ -32,7 +32,7 @@ export const ShoppingRow = memo(function ShoppingRow({
 
   return (
     <CheckRow
-      title={t('amounts.withName', text)}
+      title={phrase}
       detail={
         held.length > 0
           ? t('shopping.inPantry', { amount: listText(t, held) })
@@ -45,7 +45,7 @@ export const ShoppingRow = memo(function ShoppingRow({
           <IconButton
             variant="quiet"
             icon={Pencil}
-            label={t('shopping.edit', text)}
+            label={t('shopping.edit', { name })}
             onPress={() => router.navigate(`/shopping/item?id=${item.id}`)}
           />
         )

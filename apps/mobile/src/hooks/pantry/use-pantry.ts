@@ -60,7 +60,7 @@ export function usePantryActions(): PantryActions {
       (stocking) =>
         showToast(
           t('pantry.added', {
-            item: t('amounts.withName', heldText(grocery, style)),
+            item: heldText(grocery, style).phrase,
           }),
           () => write((db) => undoStocking(db, stocking)),
         ),

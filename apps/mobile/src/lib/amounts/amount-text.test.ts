@@ -1,7 +1,7 @@
 import { getIngredient } from '@lovage/content';
 import { describe, expect, it } from 'vitest';
 import { styleOf } from '../../../test/support/kitchen';
-import { amountText, nameAfter } from './amount-text';
+import { amountText, nameAmount } from './amount-text';
 import { roundAmount } from './round-amount';
 
 function shown(qty, unit, { system = 'metric', of = 'salt' } = {}) {
@@ -106,6 +106,6 @@ describe('counted things', () => {
       { system: 'metric', ingredient },
     );
 
-    expect(nameAfter(amount, ingredient, 'en')).toBe(name);
+    expect(nameAmount(amount, ingredient, styleOf()).name).toBe(name);
   });
 });

@@ -16,7 +16,16 @@ export interface AmountStyle {
   system: UnitSystem;
   withUnit(amount: string, unit: Exclude<Unit, 'piece'>, count: number): string;
   withCounter(amount: string, counter: string): string;
+  withName(amount: string, name: string, isCount: boolean): string;
   trace(trace: Trace): string;
+}
+
+export interface NamedAmount {
+  amount: string;
+  /** In the form that suits the amount. */
+  name: string;
+  /** The two as running text: "200 g de pollo", "5 jajek". */
+  phrase: string;
 }
 
 const fractions: Record<number, string> = { 0.25: '¼', 0.5: '½', 0.75: '¾' };
@@ -41,17 +50,19 @@ export function amountText(
   return amount.map((part) => quantityText(part, counter, style)).join(' ');
 }
 
-/** The ingredient's name, in the form that suits the amount shown before it. */
-export function nameAfter(
-  amount: Amount,
-  ingredient: Ingredient,
-  language: Language,
-): string {
-  const [first] = typeof amount === 'string' ? [] : amount;
+/** An amount of an ingredient, or of something that is known only by its typed name. */
+export function nameAmount(
+  rounded: Amount,
+  of: Ingredient | string,
+  style: AmountStyle,
+): NamedAmount {
+  const [first] = typeof rounded === 'string' ? [] : rounded;
+  const count = first?.unit === 'piece' ? first.qty : null;
+  const isTyped = typeof of === 'string';
+  const amount = amountText(rounded, isTyped ? undefined : of, style);
+  const name = isTyped ? of : countedName(of, count, style.language);
 
-  return first?.unit === 'piece'
-    ? countedName(ingredient, first.qty, language)
-    : localize(ingredient.text, language).name;
+  return { amount, name, phrase: style.withName(amount, name, count !== null) };
 }
 
 function quantityText(

@@ -16,14 +16,14 @@ export function grammaticalCount(qty: number, language: Language): number {
   return qty < 1 && languageFacts[language].belowOneForm === 'one' ? 1 : qty;
 }
 
-/** The name that follows a count: 1 jajko, 2 jajka, 5 jajek. */
+/** The name that follows a count: 1 jajko, 2 jajka, 5 jajek. What isn't counted has one name. */
 export function countedName(
   ingredient: Ingredient,
-  count: number,
+  count: number | null,
   language: Language,
 ): string {
   const { name, forms } = localize(ingredient.text, language);
-  if (!forms) return name;
+  if (!forms || count === null) return name;
 
   return (
     forms[pluralRulesFor(language).select(grammaticalCount(count, language))] ??

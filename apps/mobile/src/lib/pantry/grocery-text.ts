@@ -1,8 +1,8 @@
 import type { Unit } from '@lovage/content';
 import {
-  amountText,
-  nameAfter,
+  nameAmount,
   type AmountStyle,
+  type NamedAmount,
 } from '../amounts/amount-text';
 import { roundToNearest, roundUp, type Round } from '../amounts/quantity';
 import { roundAmount, type Amount } from '../amounts/round-amount';
@@ -15,32 +15,25 @@ const packUnitSteps: Record<UnitSystem, Partial<Record<Unit, number>>> = {
   imperial: { floz: 0.25 },
 };
 
-/** What is in the pantry, as an amount and the name that follows it: "1.5 kg", "chicken breast". */
-export function heldText(grocery: Grocery, style: AmountStyle): GroceryText {
+export function heldText(grocery: Grocery, style: AmountStyle): NamedAmount {
   return groceryText(grocery, style, roundToNearest);
 }
 
 /** What to buy. It rounds up, so that the amount shown is enough. */
-export function toBuyText(grocery: Grocery, style: AmountStyle): GroceryText {
+export function toBuyText(grocery: Grocery, style: AmountStyle): NamedAmount {
   return groceryText(grocery, style, roundUp);
 }
-
-type GroceryText = { amount: string; name: string };
 
 function groceryText(
   grocery: Grocery,
   style: AmountStyle,
   round: Round,
-): GroceryText {
-  const ingredient = ingredientOf(grocery);
-  const amount = roundGrocery(grocery, style.system, round);
-
-  return {
-    amount: amountText(amount, ingredient, style),
-    name: ingredient
-      ? nameAfter(amount, ingredient, style.language)
-      : grocery.name,
-  };
+): NamedAmount {
+  return nameAmount(
+    roundGrocery(grocery, style.system, round),
+    ingredientOf(grocery) ?? grocery.name,
+    style,
+  );
 }
 
 function roundGrocery(

@@ -1,8 +1,9 @@
 import { getIngredient } from '@lovage/content';
 import {
   amountText,
-  nameAfter,
+  nameAmount,
   type AmountStyle,
+  type NamedAmount,
 } from '../amounts/amount-text';
 import { inUnit, isLess, sizeOf } from '../amounts/quantity';
 import {
@@ -12,11 +13,9 @@ import {
 } from '../amounts/round-amount';
 import type { ScaledRow } from './scale';
 
-export interface IngredientLine {
+export interface IngredientLine extends NamedAmount {
   id: string;
   canonicalKey: string;
-  amount: string;
-  name: string;
   /** What the boost added to the amount. */
   added: string | null;
 }
@@ -34,8 +33,7 @@ export function ingredientLines(
     return {
       id: row.id,
       canonicalKey: row.canonicalKey,
-      amount: amountText(amount, ingredient, style),
-      name: nameAfter(amount, ingredient, style.language),
+      ...nameAmount(amount, ingredient, style),
       added: added && amountText(added, ingredient, style),
     };
   });
