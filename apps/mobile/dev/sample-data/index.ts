@@ -2,15 +2,16 @@ import type { Database } from '@/db/database';
 import { migrateDatabase } from '@/db/migrate';
 import { saveOnboardingAnswers } from '@/db/settings';
 import { chooseLanguage } from '@/lib/locale/choose-language';
-import { dayOf, type Day } from '@/lib/time/days';
+import { dayOf } from '@/lib/time/days';
 import { device } from '../stand-ins/device';
 import { secrets } from '../stand-ins/secrets';
+import { fillKitchen } from './areas/kitchen';
+import { fillLogs } from './areas/logs';
+import { fillNotebook } from './areas/notebook';
+import { fillRoutines } from './areas/routines';
+import { fillWorkouts } from './areas/workouts';
 
-interface SampleArea {
-  fill(db: Database, today: Day): void;
-}
-
-const areas = require.context('./areas', false, /\.ts$/);
+const areas = [fillKitchen, fillLogs, fillNotebook, fillRoutines, fillWorkouts];
 
 /** `?sample` skips onboarding and fills every screen, `?sample=empty` only skips it, and `&imperial` sets the units. */
 export async function fillWithSample(
@@ -30,7 +31,6 @@ export async function fillWithSample(
 
   if (query.get('sample') === 'empty') return;
   db.transaction((transaction) => {
-    for (const name of areas.keys())
-      areas<SampleArea>(name).fill(transaction, dayOf(now));
+    for (const fill of areas) fill(transaction, dayOf(now));
   });
 }

@@ -1,10 +1,16 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { chromium, type Page } from '@playwright/test';
-import { readdirSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { createI18n } from '@/i18n/create-i18n';
 import { chooseLanguage } from '@/lib/locale/choose-language';
 import { chromiumOptions } from '../chromium';
+import { commandsShots } from './areas/commands';
+import { kitchenShots } from './areas/kitchen';
+import { notebookShots } from './areas/notebook';
+import { settingsShots } from './areas/settings';
+import { startShots } from './areas/start';
+import { trackingShots } from './areas/tracking';
+import { wellnessShots } from './areas/wellness';
 import type { Shot } from './shot';
 
 const { values: options } = parseArgs({
@@ -23,15 +29,17 @@ const { values: options } = parseArgs({
 
 const t = createI18n(chooseLanguage([options.language])).t;
 
-async function listShots(): Promise<Shot[]> {
-  const files = readdirSync(new URL('areas', import.meta.url));
-  const areas: { shots: Shot[] }[] = await Promise.all(
-    files.map((file) => import(`./areas/${file}`)),
-  );
-  return areas
-    .flatMap((area) => area.shots)
-    .filter((shot) => new RegExp(options.only).test(shot.name));
-}
+const shots = [
+  commandsShots,
+  kitchenShots,
+  notebookShots,
+  settingsShots,
+  startShots,
+  trackingShots,
+  wellnessShots,
+]
+  .flat()
+  .filter((shot) => new RegExp(options.only).test(shot.name));
 
 function addressOf(shot: Shot): string {
   const url = new URL(shot.path, options.preview);
@@ -69,7 +77,7 @@ async function capture(page: Page, shot: Shot): Promise<string[]> {
 }
 
 const browser = await chromium.launch(chromiumOptions);
-for (const shot of await listShots()) {
+for (const shot of shots) {
   const context = await browser.newContext({
     locale: options.language,
     colorScheme: options.theme === 'dark' ? 'dark' : 'light',

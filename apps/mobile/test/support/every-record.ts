@@ -1,7 +1,7 @@
 import type { Records } from '@/lib/backup/records';
 
 /** Holds what JSON and SQL must escape. */
-export const awkwardText = `Zoë's "best" 👩‍👩‍👧 \\n\n\t'); -- 鮭 ไก่`;
+const awkwardText = `Zoë's "best" 👩‍👩‍👧 \\n\n\t'); -- 鮭 ไก่`;
 
 const date = '2027-01-07';
 const at = '2027-01-07T08:30:00.000Z';

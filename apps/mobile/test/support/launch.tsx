@@ -1,11 +1,9 @@
 import { act, renderRouter } from 'expo-router/testing-library';
-import { join } from 'node:path';
 import { saveOnboardingAnswers } from '@/db/settings';
 import { ServicesContext } from '@/hooks/use-services';
 import { createFakes } from '../fakes';
+import { routesFolder } from './routes';
 import { createTestDatabase } from './test-database';
-
-const routes = join(__dirname, '../../src/app');
 
 const onboarded = {
   lang: 'en',
@@ -34,7 +32,7 @@ export async function launch(
   }
   given?.(phone);
 
-  renderRouter(routes, {
+  renderRouter(routesFolder, {
     initialUrl: url,
     wrapper: ({ children }) => (
       <ServicesContext value={phone}>{children}</ServicesContext>

@@ -49,7 +49,7 @@ const week: Partial<Record<Meal, string>>[] = [
   { lunch: 'tom-kha-gai' },
 ];
 
-export function fill(db: Database, today: Day): void {
+export function fillKitchen(db: Database, today: Day): void {
   const monday = mondayOf(today);
 
   addFavorite(db, 'lemon-dill-salmon');

@@ -74,7 +74,7 @@ function entriesOf(day: Day, daysAgo: number): NewEntry[] {
   return entries;
 }
 
-export function fill(db: Database, today: Day): void {
+export function fillLogs(db: Database, today: Day): void {
   for (let daysAgo = 89; daysAgo >= 0; daysAgo--) {
     for (const entry of entriesOf(shiftDay(today, -daysAgo), daysAgo))
       saveEntry(db, entry);

@@ -11,7 +11,7 @@ const glucose = {
 const crp = { test: 'CRP', unit: 'mg/L', refHigh: 5 };
 const vitaminD = { test: 'Vitamin D', unit: 'ng/mL', refLow: 30 };
 
-export function fill(db: Database, today: Day): void {
+export function fillNotebook(db: Database, today: Day): void {
   const daysAgo = (days: number): Day => shiftDay(today, -days);
 
   db.insert(labResults)

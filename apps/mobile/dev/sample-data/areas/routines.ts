@@ -63,7 +63,7 @@ function keptDays(
   );
 }
 
-export function fill(db: Database, today: Day): void {
+export function fillRoutines(db: Database, today: Day): void {
   const started = momentOf(shiftDay(today, -89));
 
   for (const supplement of supplements) {

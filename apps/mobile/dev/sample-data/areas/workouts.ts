@@ -7,7 +7,7 @@ import { logOf, startRun } from '@/lib/workouts/run';
 const sessionsDone = 4;
 
 /** A session every other evening. */
-export function fill(db: Database, today: Day): void {
+export function fillWorkouts(db: Database, today: Day): void {
   workoutSessions.slice(0, sessionsDone).forEach((session, index) => {
     const day = shiftDay(today, 2 * (index - sessionsDone));
     const run = startRun(session, momentOf(day, '18:00').getTime());

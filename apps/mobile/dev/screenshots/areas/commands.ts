@@ -9,7 +9,7 @@ function saying(sentence: string): NonNullable<Shot['prepare']> {
   };
 }
 
-export const shots: Shot[] = [
+export const commandsShots: Shot[] = [
   {
     name: 'command-listening',
     path: '/',

@@ -2,7 +2,7 @@ import type { Shot } from '../shot';
 
 const frittata = 'chicken-spinach-frittata';
 
-export const shots: Shot[] = [
+export const kitchenShots: Shot[] = [
   { name: 'recipes', path: '/recipes' },
   {
     name: 'recipes-by-pantry',

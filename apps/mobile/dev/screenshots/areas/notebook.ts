@@ -1,6 +1,6 @@
 import type { Shot } from '../shot';
 
-export const shots: Shot[] = [
+export const notebookShots: Shot[] = [
   { name: 'labs', path: '/labs' },
   { name: 'labs-report', path: '/labs/report' },
   { name: 'labs-add', path: '/labs/edit' },

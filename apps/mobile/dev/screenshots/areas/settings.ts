@@ -1,6 +1,6 @@
 import type { Shot } from '../shot';
 
-export const shots: Shot[] = [
+export const settingsShots: Shot[] = [
   {
     name: 'settings-data',
     path: '/settings',

@@ -6,7 +6,7 @@ function acceptNotice(page: Page, t: TFunction): Promise<void> {
   return page.getByRole('button', { name: t('notice.accept') }).click();
 }
 
-export const shots: Shot[] = [
+export const startShots: Shot[] = [
   { name: 'onboarding-language', path: '/welcome?fresh' },
   { name: 'onboarding-notice', path: '/before-you-start?fresh' },
   {

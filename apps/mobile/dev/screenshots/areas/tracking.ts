@@ -20,7 +20,7 @@ async function scrollDown(page: Page): Promise<void> {
   await page.mouse.wheel(0, 560);
 }
 
-export const shots: Shot[] = [
+export const trackingShots: Shot[] = [
   { name: 'today', path: '/' },
   { name: 'today-imperial', path: '/?imperial' },
   { name: 'track', path: '/track' },

@@ -20,7 +20,7 @@ function sessionAfter(name: string, seconds: number): Shot {
   };
 }
 
-export const shots: Shot[] = [
+export const wellnessShots: Shot[] = [
   { name: 'workouts', path: '/workouts' },
   { name: 'workout-overview', path: session },
   {
