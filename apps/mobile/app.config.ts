@@ -1,13 +1,7 @@
 import 'tsx/cjs';
 import { languages, type Language } from '@lovage/content';
-import type { ConfigContext, ExpoConfig } from 'expo/config';
-import { withPlugins } from 'expo/config-plugins';
+import type { ExpoConfig } from 'expo/config';
 import { systemText } from './config-plugins/system-text';
-import { withAndroidShortcuts } from './config-plugins/with-android-shortcuts';
-import { withAndroidTranslations } from './config-plugins/with-android-translations';
-import { withAppIntents } from './config-plugins/with-app-intents';
-import { withFewestPermissions } from './config-plugins/with-fewest-permissions';
-import { withIosTranslations } from './config-plugins/with-ios-translations';
 import { nativeWidgetNames, widgetNames } from './src/lib/widgets/snapshot';
 import { palettes } from './src/theme/palettes';
 
@@ -75,6 +69,12 @@ const config: ExpoConfig = {
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
   },
   plugins: [
+    // Expo runs plugins in reverse, so ours see what the libraries' plugins have made.
+    './config-plugins/with-app-intents.ts',
+    './config-plugins/with-ios-translations.ts',
+    ['./config-plugins/with-android-shortcuts.ts', identifier],
+    './config-plugins/with-android-translations.ts',
+    './config-plugins/with-fewest-permissions.ts',
     // The sitemap route would sit outside the notice gate.
     ['expo-router', { sitemap: false }],
     [
@@ -106,12 +106,4 @@ const config: ExpoConfig = {
   ],
 };
 
-// Expo runs plugins in reverse, so these see what the libraries' plugins have made.
-export default (context: ConfigContext): ExpoConfig =>
-  withPlugins({ ...context.config, ...config }, [
-    withAppIntents,
-    withIosTranslations,
-    [withAndroidShortcuts, identifier],
-    withAndroidTranslations,
-    withFewestPermissions,
-  ]);
+export default config;

@@ -32,10 +32,7 @@ const customIntents: Record<CommandKind, { name: string; queries: string[] }> =
   };
 
 /** Launcher shortcuts and App Actions, which all open a `lovage://command` link. */
-export const withAndroidShortcuts: ConfigPlugin<string> = (
-  config,
-  packageName,
-) =>
+const withAndroidShortcuts: ConfigPlugin<string> = (config, packageName) =>
   withAndroidResources(withShortcutsDeclared(config), {
     'xml/shortcuts.xml': {
       shortcuts: {
@@ -132,3 +129,5 @@ function shortcut(kind: CommandKind, packageName: string): XML.XMLObject {
     },
   };
 }
+
+export default withAndroidShortcuts;

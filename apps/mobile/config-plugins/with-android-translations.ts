@@ -12,7 +12,7 @@ import { stringArray, withAndroidResources } from './android-resources';
 import { commandKinds, commandTitle, systemText } from './system-text';
 
 /** Translates the shortcuts and the widget picker. */
-export const withAndroidTranslations: ConfigPlugin = (config) => {
+const withAndroidTranslations: ConfigPlugin = (config) => {
   const files = voiceLanguages.map((language) => [
     `${language === 'en' ? 'values' : `values-${language}`}/translations.xml`,
     resourcesIn(language),
@@ -55,3 +55,5 @@ const withVoiceLanguagesKept: ConfigPlugin = (config) =>
       mod.modResults.contents += `\n${line}\n`;
     return mod;
   });
+
+export default withAndroidTranslations;

@@ -5,9 +5,11 @@ import { join } from 'node:path';
 const fileName = 'AppIntents.swift';
 
 /** Xcode looks for App Shortcuts in the app's own target, so they can't live in a module. */
-export const withAppIntents: ConfigPlugin = (config) =>
+const withAppIntents: ConfigPlugin = (config) =>
   IOSConfig.XcodeProjectFile.withBuildSourceFile(config, {
     filePath: fileName,
     contents: readFileSync(join(__dirname, fileName), 'utf8'),
     overwrite: true,
   });
+
+export default withAppIntents;

@@ -35,7 +35,7 @@ const blockedOnAndroid = [
   'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
-export const withFewestPermissions: ConfigPlugin = (config) =>
+const withFewestPermissions: ConfigPlugin = (config) =>
   withPlugins(config, [
     [AndroidConfig.Permissions.withBlockedPermissions, blockedOnAndroid],
     withStorageOnlyForOldCameras,
@@ -68,3 +68,5 @@ const withoutLiveActivities: ConfigPlugin = (config) =>
     mod.modResults.NSSupportsLiveActivities = false;
     return mod;
   });
+
+export default withFewestPermissions;

@@ -54,7 +54,7 @@ const tables: StringsTable[] = [
 ];
 
 /** Translates Siri's phrases and the widget gallery, which Expo's `locales` doesn't reach. */
-export const withIosTranslations: ConfigPlugin = (config) =>
+const withIosTranslations: ConfigPlugin = (config) =>
   withXcodeProject(config, (mod) => {
     for (const table of tables)
       addTable(mod.modResults, mod.modRequest.platformProjectRoot, table);
@@ -112,3 +112,5 @@ function stringsFile({ texts }: StringsTable, language: VoiceLanguage): string {
     )
     .join('');
 }
+
+export default withIosTranslations;

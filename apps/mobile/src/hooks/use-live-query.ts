@@ -15,9 +15,9 @@ export function useLiveQuery<Args extends Primitive[], Result>(
     storage.versionOf(tables),
   );
 
-  // eslint-disable-next-line react-hooks/exhaustive-deps, react-hooks/use-memo -- the version stands for the rows, which lint can't see
   return useMemo(
     () => query(storage.db, ...args),
+    // eslint-disable-next-line react-hooks/exhaustive-deps, react-hooks/use-memo -- the version stands for the rows, which lint can't see
     [storage, version, query, ...args],
   );
 }
