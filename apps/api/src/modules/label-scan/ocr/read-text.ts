@@ -17,6 +17,8 @@ const glancePixels = 700_000;
 const closeUpPixels = 2_000_000;
 const idealLineHeight = 40;
 const toleratedTilt = 3;
+/** In letters that were read with confidence. */
+const decisiveLead = 12;
 /** Bounds the time of a scan. The unit is line heights, each of which holds two or three letters. */
 const maxPrintLength = 2600;
 const maxLines = 400;
@@ -116,6 +118,7 @@ async function isUpsideDown(
     });
     lead +=
       (await certaintyOf(await rotate(line, 180))) - (await certaintyOf(line));
+    if (Math.abs(lead) > decisiveLead) break;
   }
   return lead > 0;
 }

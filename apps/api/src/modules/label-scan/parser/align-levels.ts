@@ -17,18 +17,18 @@ const maxStretch = 0.2;
  * costs as much as one row that misses, so a column on a flat label stays where it is.
  */
 export function alignLevels(
-  measured: number[],
-  targets: Target[],
+  column: { level: number; targets: Target[] }[],
   { lineHeight, leeway }: { lineHeight: number; leeway: number },
 ): number[] {
+  const measured = column.map(({ level }) => level);
   const [top, bottom] = [Math.min(...measured), Math.max(...measured)];
 
-  function fitOf(level: number): number {
-    const fits = targets.map((target) => {
+  function fitOf(level: number, index: number): number {
+    const fits = (column[index]?.targets ?? []).map((target) => {
       const drift = (target.level - level) / lineHeight;
       return target.worth * Math.exp(-((drift / snugDrift) ** 2));
     });
-    return Math.max(...fits);
+    return Math.max(0, ...fits);
   }
 
   let best = { levels: measured, score: sum(measured.map(fitOf)) };

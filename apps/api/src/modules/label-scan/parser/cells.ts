@@ -28,43 +28,57 @@ export function placeCells(lines: TextLine[], lineHeight: number): Cell[] {
   const cells = lines
     .map((line) => ({ ...line, level: levelOf(line) }))
     .sort((a, b) => a.level - b.level);
-  const names = cells.filter(awaitsAmount);
-  const amounts = cells.filter(({ glyphs }) =>
-    hasNutrientAmount(textOf(glyphs)),
-  );
 
-  for (const stack of stackNumbers(cells, lineHeight)) {
-    alignStack(
-      stack,
-      stack.every(isPercentage) ? amounts : names,
-      lineHeight,
-      doubt,
-    );
-  }
+  for (const stack of stackNumbers(cells, lineHeight))
+    alignStack(stack, cells, lineHeight, doubt);
   return cells;
 }
 
 function alignStack(
   stack: Cell[],
-  partners: Cell[],
+  cells: Cell[],
   lineHeight: number,
   doubt: number,
 ): void {
-  const beside = partners.filter((partner) =>
-    stack.some((cell) => isBeside(partner, cell, lineHeight)),
+  const pairings = stack.map((cell) => ({
+    cell,
+    partners: cells.filter(
+      (other) =>
+        isBeside(other, cell, lineHeight) &&
+        canPrecede(textOf(other.glyphs), textOf(cell.glyphs)),
+    ),
+  }));
+  const gaps = pairings.flatMap(({ cell, partners }) =>
+    partners.map(({ right }) => cell.left - right),
   );
-  if (beside.length === 0) return;
+  if (gaps.length === 0) return;
 
-  const gap =
-    median(stack.map(({ left }) => left)) -
-    median(beside.map(({ right }) => right));
-  const measured = stack.map(({ level }) => level);
-  const levels = alignLevels(measured, beside.map(toTarget), {
+  const column = pairings.map(({ cell, partners }) => ({
+    level: cell.level,
+    targets: partners.map(toTarget),
+  }));
+  const levels = alignLevels(column, {
     lineHeight,
-    leeway: doubt * gap,
+    leeway: doubt * median(gaps),
   });
   for (const [index, cell] of stack.entries())
     cell.level = levels[index] ?? cell.level;
+}
+
+/** An amount follows a name, a percentage an amount, and a bare number "Calories" or a unit. */
+function canPrecede(text: string, number: string): boolean {
+  if (hasNutrientAmount(number)) {
+    return (
+      !hasNutrientAmount(text) &&
+      !leadIn.test(text) &&
+      toName(text) !== undefined
+    );
+  }
+  if (number.includes('%')) return hasNutrientAmount(text);
+  return (
+    energyRow.test(text) ||
+    findAmounts(`${text}\t${number}`).some(({ isBare }) => isBare)
+  );
 }
 
 /** A vitamin or mineral surely has an amount, while other words may be a heading or half a name. */
@@ -75,16 +89,10 @@ function toTarget({ glyphs, level }: Cell): Target {
   return { level, worth: isSure ? 1.5 : 1 };
 }
 
-function awaitsAmount({ glyphs }: Cell): boolean {
-  const text = textOf(glyphs);
-  if (hasNutrientAmount(text) || leadIn.test(text)) return false;
-  return toName(text) !== undefined || energyRow.test(text);
-}
-
-function isBeside(name: Cell, cell: Cell, lineHeight: number): boolean {
+function isBeside(other: Cell, cell: Cell, lineHeight: number): boolean {
   return (
-    name.right < cell.left + lineHeight &&
-    Math.abs(name.level - cell.level) < 3 * lineHeight
+    other.right < cell.left + lineHeight &&
+    Math.abs(other.level - cell.level) < 3 * lineHeight
   );
 }
 
@@ -103,10 +111,6 @@ function stackNumbers(cells: Cell[], lineHeight: number): Cell[][] {
     else stacks.push([cell]);
   }
   return stacks.sort(([a], [b]) => (a?.left ?? 0) - (b?.left ?? 0));
-}
-
-function isPercentage({ glyphs }: Cell): boolean {
-  return /^\W*[\d.,]+ ?%/.test(textOf(glyphs));
 }
 
 function isNumber({ glyphs }: Cell): boolean {

@@ -82,6 +82,7 @@ describe('a row', () => {
     'Portion: 5 g',
     '120 Kapseln = 84 g',
     'Net Wt 300 g',
+    'Contenido: 20 viales de 10 ml',
     'Energy   51 kJ',
     'Take with 200 ml of water.',
     'A daily dose of 150 micrograms of selenium should not be exceeded.',

@@ -12,11 +12,12 @@ const panelWording = anyWord(
   'calories?|calorias|energy value|net (?:wt|weight)|contents|each|per|batch|lot|exp',
   'portion|pro(?!-)|tagesdosis|tagesportion|nahrwerte?|inhalt|fullmenge|nettogewicht',
   'par|pour|valeurs?|vnr|poids|porcion|por|dosis|valor|valori|vrn|nett?o|porzione|dose|dagdosering',
+  'contenu|contenido|contenuto|conteudo|inhoud',
 );
 
 const servingWording = anyWord(
   'size|scoops?|(?:tea|table)spoon\\w*|tsp|tbsp|cups?|packets?|sachets?|droppers?|drops|oz|messloffel|tropfen|gouttes|gotas',
-  '(?:\\d+|one|two|three) (?:[a-z]+\\s)?(?:[ck]aps\\w*|tablet\\w*|caplets?|softgels?|gumm(?:y|ies)|gelules?|comprim\\w+|compress[ae]|perlas?|sticks?|bars?)',
+  '(?:\\d+|one|two|three) (?:[a-z]+\\s)?(?:[ck]aps\\w*|tablet\\w*|caplets?|softgels?|gumm(?:y|ies)|gelules?|comprim\\w+|compress[ae]|perlas?|viale?s?|ampo?ull?e[ns]?|sticks?|bars?)',
 );
 
 const prose = anyWord(
