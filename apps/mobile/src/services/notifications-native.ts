@@ -1,6 +1,10 @@
+import { File, Paths } from 'expo-file-system';
 import * as Expo from 'expo-notifications';
 import type { LocalNotification } from '@/lib/notifications/local-notification';
 import type { Notifications, Permission } from './notifications';
+
+/** Exists once the user has answered the permission prompt. */
+const answerMark = new File(Paths.document, 'notifications-answered');
 
 export function createNativeNotifications(): Notifications {
   Expo.setNotificationHandler({
@@ -18,8 +22,11 @@ export function createNativeNotifications(): Notifications {
 
   return {
     permission: async () => toPermission(await Expo.getPermissionsAsync()),
-    requestPermission: async () =>
-      toPermission(await Expo.requestPermissionsAsync()),
+    async requestPermission() {
+      const { status } = await Expo.requestPermissionsAsync();
+      answerMark.create({ overwrite: true });
+      return status;
+    },
     async nameChannel(channel, name) {
       await Expo.setNotificationChannelAsync(channel, {
         name,
@@ -69,10 +76,14 @@ function originalOf(request: Expo.NotificationRequest): LocalNotification {
   return JSON.parse(String(request.content.data?.original));
 }
 
+/** From Android 13, a user who was never asked looks just like one who has refused once. */
 function toPermission({
   status,
+  granted,
+  canAskAgain,
 }: Expo.NotificationPermissionsStatus): Permission {
-  return status;
+  const isUnasked = !granted && canAskAgain && !answerMark.exists;
+  return isUnasked ? 'undetermined' : status;
 }
 
 function toExpoTrigger({
