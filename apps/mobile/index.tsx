@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { Lovage } from '@/lovage';
 import { createNativeServices } from '@/services/services-native';
+import { reloadInNewTimeZone } from '@/services/time-zone-native';
 
 void preventAutoHideAsync();
 
@@ -13,5 +14,6 @@ async function blankWidgetsUntilAccepted(): Promise<void> {
 }
 
 void blankWidgetsUntilAccepted();
+reloadInNewTimeZone(services.device);
 
 registerRootComponent(() => <Lovage services={services} />);
