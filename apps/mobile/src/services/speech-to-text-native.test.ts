@@ -1,10 +1,10 @@
+import { EventEmitter } from 'node:events';
 import { beforeEach, expect, it, vi } from 'vitest';
 import { nativeSpeechToText } from './speech-to-text-native';
 
-const { platform, recognizer, handlers } = vi.hoisted(() => ({
+const { platform, recognizer } = vi.hoisted(() => ({
   platform: {},
   recognizer: {},
-  handlers: new Map(),
 }));
 
 vi.mock('react-native', () => ({ Platform: platform }));
@@ -12,10 +12,16 @@ vi.mock('expo-speech-recognition', () => ({
   ExpoSpeechRecognitionModule: recognizer,
 }));
 
+const events = new EventEmitter();
 let listener;
 
+function addListener(event, handler) {
+  events.on(event, handler);
+  return { remove: () => events.off(event, handler) };
+}
+
 beforeEach(() => {
-  handlers.clear();
+  events.removeAllListeners();
   listener = { onPartial: vi.fn(), onHeard: vi.fn(), onFailure: vi.fn() };
   Object.assign(platform, { OS: 'android', Version: 33 });
   Object.assign(recognizer, {
@@ -23,15 +29,13 @@ beforeEach(() => {
     abort: vi.fn(),
     supportsOnDeviceRecognition: () => true,
     requestMicrophonePermissionsAsync: async () => ({ granted: true }),
-    addListener(event, handler) {
-      handlers.set(event, handler);
-      return { remove: () => handlers.delete(event) };
-    },
+    setAudioSessionActiveIOS: vi.fn(),
+    addListener,
   });
 });
 
 const settle = () => new Promise((resolve) => setTimeout(resolve));
-const emit = (event, details) => handlers.get(event)?.(details);
+const emit = (event, details) => events.emit(event, details);
 const result = (transcript, isFinal) =>
   emit('result', { isFinal, results: [{ transcript }] });
 
@@ -105,6 +109,17 @@ it('turns the microphone off when stopped', async () => {
   stop();
 
   expect(recognizer.abort).toHaveBeenCalledOnce();
+});
+
+it('lets another app’s music resume on iOS', async () => {
+  platform.OS = 'ios';
+  await listen();
+  result('ein Glas Wasser', true);
+  emit('end');
+
+  expect(recognizer.setAudioSessionActiveIOS.mock.calls).toEqual([
+    [false, { notifyOthersOnDeactivation: true }],
+  ]);
 });
 
 it('does not start when stopped during the permission prompt', async () => {

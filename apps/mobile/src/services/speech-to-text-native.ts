@@ -39,6 +39,7 @@ class Hearing {
     if (!this.listener) return;
 
     this.subscribe();
+    if (Platform.OS === 'ios') resumeOtherAudioAtEnd();
     recognizer.start({
       lang: locale,
       requiresOnDeviceRecognition: true,
@@ -89,6 +90,20 @@ class Hearing {
     this.listener = null;
     return listener;
   }
+}
+
+/** The library leaves the audio session active, which keeps the user's music paused. */
+function resumeOtherAudioAtEnd(): void {
+  const subscription = recognizer.addListener('end', () => {
+    subscription.remove();
+    try {
+      recognizer.setAudioSessionActiveIOS(false, {
+        notifyOthersOnDeactivation: true,
+      });
+    } catch {
+      // iOS refuses while a chime has the session.
+    }
+  });
 }
 
 /** Before Android 13, "on device" is only a preference. On iOS, the library's patch makes it binding. */
