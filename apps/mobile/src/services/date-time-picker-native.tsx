@@ -1,34 +1,57 @@
-import Picker from '@react-native-community/datetimepicker';
-import type { ReactNode } from 'react';
+import Picker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Platform } from 'react-native';
-import type { DateTimePickerProps } from './date-time-picker';
+import type { DateTimePicker, DateTimePickerProps } from './date-time-picker';
 
-/** iOS shows wheels under the field. Android opens a dialog, which closes on a choice. */
-export function NativeDateTimePicker({
+export const NativeDateTimePicker: DateTimePicker =
+  Platform.OS === 'ios' ? IosWheels : AndroidDialog;
+
+function IosWheels({
   mode,
   value,
   latest,
   language,
   onPick,
-  onClose,
 }: DateTimePickerProps): ReactNode {
-  const common = { mode, value, ...(latest && { maximumDate: latest }) };
-
-  return Platform.OS === 'ios' ? (
+  return (
     <Picker
-      {...common}
+      mode={mode}
+      value={value}
+      {...(latest && { maximumDate: latest })}
       display="spinner"
       locale={language}
       onValueChange={(_, picked) => onPick(picked)}
     />
-  ) : (
-    <Picker
-      {...common}
-      onDismiss={onClose}
-      onValueChange={(_, picked) => {
+  );
+}
+
+/** Opened once, since the library's component sets the dialog back to `value` at each render. */
+function AndroidDialog({
+  mode,
+  value,
+  latest,
+  onPick,
+  onClose,
+}: DateTimePickerProps): ReactNode {
+  const open = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode,
+      value,
+      ...(latest && { maximumDate: latest }),
+      onDismiss: onClose,
+      onValueChange(_, picked) {
         onClose();
         onPick(picked);
-      }}
-    />
+      },
+    }),
   );
+
+  useEffect(() => {
+    open();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+
+  return null;
 }
