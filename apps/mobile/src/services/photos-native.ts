@@ -27,6 +27,8 @@ export const nativePhotos: Photos = {
     if (!assets?.[0]) return 'cancelled';
 
     const uri = await resizePhoto(assets[0].uri);
+    // The picker's full-size copy, which still has the location tags.
+    new File(assets[0].uri).delete();
     return { uri, jpeg: await new File(uri).bytes() };
   },
   keep({ uri }) {
