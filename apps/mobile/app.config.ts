@@ -75,6 +75,7 @@ const config: ExpoConfig = {
     ['./config-plugins/with-android-shortcuts.ts', identifier],
     './config-plugins/with-android-translations.ts',
     './config-plugins/with-fewest-permissions.ts',
+    './config-plugins/with-no-telemetry.ts',
     // The sitemap route would sit outside the notice gate.
     ['expo-router', { sitemap: false }],
     [

@@ -259,6 +259,14 @@ describe('the Android project', () => {
     ).toContain('mediaPlayback');
   });
 
+  it('removes the service through which the barcode reader reports to Google', () => {
+    expect(application.service.map(({ $ }) => $)).toContainEqual({
+      'android:name':
+        'com.google.android.datatransport.runtime.backends.TransportBackendDiscovery',
+      'tools:node': 'remove',
+    });
+  });
+
   it('stays out of cloud backups', () => {
     expect(application.$['android:allowBackup']).toBe('false');
   });
