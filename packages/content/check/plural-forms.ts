@@ -1,3 +1,4 @@
+import '../src/plural-rules';
 import type { Language } from '../src/languages';
 import type { Strings } from './string-tree';
 

@@ -1,4 +1,4 @@
-import '@/lib/locale/plural-rules';
+import '@lovage/content/plural-rules';
 import type { Language } from '@lovage/content';
 import { appStrings } from '@lovage/content/app-strings';
 import { createInstance, type i18n } from 'i18next';

@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 import { launch } from '../support/launch';
 import { mainAddresses } from '../support/routes';
-import { tap } from '../support/user';
+import { open, tap } from '../support/user';
 
 describe('before the notice is accepted', () => {
   const freshInstall = { settings: null };
@@ -27,7 +26,7 @@ describe('before the notice is accepted', () => {
 
   it('a link that arrives during onboarding opens nothing', async () => {
     await launch('/', freshInstall);
-    await act(async () => router.navigate('/recipe/menemen'));
+    await open('/recipe/menemen');
 
     expect(screen).toHavePathname('/welcome');
   });

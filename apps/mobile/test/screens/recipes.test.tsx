@@ -1,7 +1,7 @@
 import { recipes } from '@lovage/content';
-import { screen, testRouter } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { launch } from '../support/launch';
-import { control, tap, type } from '../support/user';
+import { control, open, tap, type } from '../support/user';
 
 const frittata = '/recipe/chicken-spinach-frittata';
 
@@ -81,7 +81,7 @@ describe('the list', () => {
 
   it('follows a change of phase in Settings', async () => {
     await launch('/recipes');
-    testRouter.push('/settings');
+    await open('/settings');
     await tap('Phase, 1 · Reset');
     await tap('2 · Build');
     await tap('Back');

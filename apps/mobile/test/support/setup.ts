@@ -1,3 +1,9 @@
+// Hermes has none, so the app must bring its own.
+delete Intl.PluralRules;
+
+// React records a stack for every element, and Jest’s depth of 100 makes that slow.
+Error.stackTraceLimit = 10;
+
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );

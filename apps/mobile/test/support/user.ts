@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { wait } from './launch';
 
 const tappable = /^(button|checkbox|radio|link|tab|switch)$/;
@@ -13,6 +14,10 @@ export async function tap(name, times = 1) {
     fireEvent.press(control(name));
     await wait(0);
   }
+}
+
+export async function open(address) {
+  await act(async () => router.push(address));
 }
 
 export async function type(label, text) {

@@ -9,6 +9,7 @@ import { useFormats } from '@/i18n/use-language';
 import { isInSameYear } from '@/lib/logs/history';
 import { editorRoute, type LogName } from '@/lib/logs/routes';
 import type { Day } from '@/lib/time/days';
+import { NoticeLine } from '../notice/notice-line';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { List } from '../ui/list';
@@ -54,6 +55,7 @@ export function LogScreen<Item extends { id: number }>({
             title={t(`logs.${log}.emptyTitle`)}
             message={t(`logs.${log}.emptyMessage`)}
           />
+          <NoticeLine />
         </ScrollBody>
       ) : (
         <HistoryList {...list} />

@@ -1,4 +1,4 @@
-import '../locale/plural-rules';
+import '@lovage/content/plural-rules';
 import {
   languageFacts,
   localize,

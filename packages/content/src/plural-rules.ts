@@ -1,4 +1,4 @@
-// Hermes has no Intl.PluralRules. Forcing the polyfill makes tests run the same rules as the phone.
+// Hermes has no Intl.PluralRules. Forcing the polyfill gives tests and the content check the phone’s rules.
 import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
 import '@formatjs/intl-pluralrules/locale-data/es.js';
