@@ -143,6 +143,10 @@ export default defineConfig(
       'no-restricted-globals': [
         'error',
         { name: 'crypto', message: notInHermes },
+        ...['fetch', 'XMLHttpRequest', 'WebSocket'].map((name) => ({
+          name,
+          message: 'The app is offline but for server-client.ts.',
+        })),
       ],
       'no-restricted-properties': [
         'error',

@@ -44,6 +44,7 @@ export function createServerClient({
         ...init.headers,
         Authorization: `Bearer ${installToken()}`,
       };
+      // eslint-disable-next-line no-restricted-globals -- the app's one request
       const response = await fetch(url.replace(/\/$/, '') + path, {
         ...init,
         headers,
