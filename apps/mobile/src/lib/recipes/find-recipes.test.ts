@@ -20,6 +20,7 @@ function find(filters, { favorites = [], pantry = [], language = 'en' } = {}) {
 it.each([
   ['its title', 'frittata', 'chicken-spinach-frittata'],
   ['an ingredient', 'nutmeg', 'chicken-spinach-frittata'],
+  ['a meal', 'snack', 'guacamole-radishes'],
   ['a tag', 'vegan', 'guacamole-radishes'],
   ['a regional name', 'courgette', 'zucchini-noodles-beef-ragu'],
   ['a regional name of two words', 'minced beef', 'zucchini-noodles-beef-ragu'],
@@ -44,13 +45,39 @@ it('ranks a title above an ingredient', () => {
 it('ranks egg above eggplant', () => {
   const { ids } = find({ query: 'egg' });
 
-  expect(ids.indexOf('smoky-eggplant-dip')).toBeGreaterThan(
-    ids.indexOf('chicken-spinach-frittata'),
-  );
+  expect(ids.filter((id) => /frittata|eggplant/.test(id))).toEqual([
+    'chicken-spinach-frittata',
+    'smoky-eggplant-dip',
+  ]);
 });
 
-it('does not take chicken for chicken eggs', () => {
-  expect(find({ query: 'chicken' }).ids).not.toContain('menemen');
+it.each([
+  ['en', 'chicken'],
+  ['de', 'huhn'],
+  ['nl', 'kip'],
+  ['th', 'ไก่'],
+])('in %s finds with "%s" chicken, and not its eggs', (language, query) => {
+  const { ids } = find({ query }, { language });
+
+  expect(ids.filter((id) => ['chicken-larb', 'menemen'].includes(id))).toEqual([
+    'chicken-larb',
+  ]);
+});
+
+it('ranks a name of two words above the two words apart', () => {
+  const withScallion = find({ canonicalKey: 'scallion' }).ids;
+
+  expect(
+    find({ query: 'green onion' }).ids.slice(0, withScallion.length).sort(),
+  ).toEqual(withScallion.sort());
+});
+
+it('settles a tie by title', () => {
+  expect(
+    find({})
+      .recipes.slice(0, 2)
+      .map(({ title }) => title.en),
+  ).toEqual(['Almond and flax bread', 'Almond schnitzel with cucumber salad']);
 });
 
 it('counts what other phases have', () => {
@@ -61,7 +88,9 @@ it('counts what other phases have', () => {
 });
 
 it('filters by meal', () => {
-  expect(find({ query: 'sardine', meal: 'dinner' }).ids).toEqual([]);
+  expect(find({ query: 'tofu', meal: 'breakfast' }).ids).toEqual([
+    'turmeric-tofu-scramble',
+  ]);
 });
 
 it('sorts the quickest first', () => {

@@ -2,6 +2,7 @@ import {
   localize,
   type Ingredient,
   type Language,
+  type Meal,
   type Recipe,
   type Tag,
 } from '@lovage/content';
@@ -10,11 +11,11 @@ import { indexNames, type Name, type NameIndex } from '../search/name-index';
 import { ingredientsOf } from './recipe-facts';
 
 export type RecipeIndex = NameIndex<Recipe>;
-type TagName = (tag: Tag, language: Language) => string;
+type TagName = (tag: Tag | Meal, language: Language) => string;
 
 const weights = { title: 8, englishTitle: 6, other: 2, english: 0 };
 
-/** Titles, ingredients and tags, in the app's language and in English. Ties go by title. */
+/** Titles, ingredients, tags and meals, in the app's language and in English. Ties go by title. */
 export function indexRecipes(
   recipes: Recipe[],
   language: Language,
@@ -25,7 +26,10 @@ export function indexRecipes(
     compare(localize(a.title, language), localize(b.title, language)),
   );
   const byIngredient = groupRecipes(recipes, ingredientsOf);
-  const byTag = groupRecipes(recipes, (recipe) => recipe.tags);
+  const byTag = groupRecipes(recipes, (recipe) => [
+    ...recipe.tags,
+    ...recipe.meals,
+  ]);
 
   function namesIn(
     inLanguage: Language,
@@ -71,7 +75,7 @@ function synonymsOf(
     text,
     items,
     weight: weights.other,
-    isLastResort: /[ -]/.test(text),
+    isLastResort: true,
   }));
 }
 

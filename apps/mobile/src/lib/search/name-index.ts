@@ -6,7 +6,7 @@ export interface Name<Item> {
   items: Item[];
   /** From 0 to 9: ranks matches that are equally close. */
   weight: number;
-  /** Its words count only where no other name has them, so that "chicken" doesn't find "chicken eggs". */
+  /** A part of it counts only where no other name matches, so that "Huhn" doesn't find "Hühnerei". */
   isLastResort?: boolean;
 }
 

@@ -6,7 +6,9 @@ export const longestQuery = 80;
 
 /** Each level outweighs any name's weight, so egg as an ingredient ranks above eggplant in a title. */
 const closeness = { wholeWord: 30, wordStart: 20, anywhere: 10 };
-const wholeNameBonus = 1;
+
+/** "Red onion" as one name outranks a red pepper beside an onion. A one-word name only settles ties. */
+const wholeNameBonus = { oneWord: 1, severalWords: 1000 };
 
 /** The items that match every word of the query, best first. An empty query matches all. */
 export function search<Item>(index: NameIndex<Item>, query: string): Item[] {
@@ -20,6 +22,8 @@ export function search<Item>(index: NameIndex<Item>, query: string): Item[] {
   const named = new Set(
     namesEqualTo(index, phrase).flatMap((name) => name.items),
   );
+  const bonus =
+    wholeNameBonus[wordScores.length > 1 ? 'severalWords' : 'oneWord'];
 
   return items
     .filter(
@@ -30,7 +34,7 @@ export function search<Item>(index: NameIndex<Item>, query: string): Item[] {
       item,
       score: wordScores.reduce(
         (sum, scores) => sum + (scores.get(item) ?? closeness.wholeWord),
-        named.has(item) ? wholeNameBonus : 0,
+        named.has(item) ? bonus : 0,
       ),
     }))
     .sort((a, b) => b.score - a.score)
@@ -71,7 +75,11 @@ function matchingNames<Item>(
     names.filter((name) => name.plain.includes(plain)),
     word,
   );
-  if (exact.length > 0) return prefer(exact, (name) => !name.isLastResort);
+  if (exact.length > 0)
+    return prefer(
+      exact,
+      (name) => !name.isLastResort || name.plain === ` ${plain} `,
+    );
   if (!mayHaveTypo(plain)) return [];
 
   const near = names.filter((name) =>
