@@ -8,6 +8,7 @@ import { useListening } from '@/hooks/commands/use-listening';
 import { Button } from '../ui/button';
 import { Icon } from '../ui/icon';
 import { Sheet } from '../ui/sheet';
+import { LiveText } from '../ui/live-text';
 import { Text } from '../ui/text';
 import { Tile } from '../ui/tile';
 import { CommandExamples } from './command-examples';
@@ -36,9 +37,9 @@ export function ListeningSheet({ onClose }: { onClose(): void }): ReactNode {
         </View>
       )}
       {listening.status === 'missed' && listening.heard !== '' && (
-        <Text role="alert" variant="lead">
+        <LiveText role="alert" variant="lead">
           {t('voice.quoted', { text: listening.heard })}
-        </Text>
+        </LiveText>
       )}
       {listening.status === 'cannotListen' ? (
         <SpeechFailureHelp failure={listening.failure} />

@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import Mic from 'lucide-react-native/icons/mic';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '../ui/icon-button';
 import { ListeningSheet } from './listening-sheet';
 
@@ -14,18 +14,13 @@ export function MicrophoneButton(): ReactNode {
   // A link or a reminder can open another screen, which the sheet would cover.
   useFocusEffect(useCallback(() => () => setIsOpen(false), []));
 
-  function open(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
     <View className="absolute bottom-4 right-5">
       <IconButton
         variant="primary"
         icon={Mic}
         label={t('voice.speak')}
-        onPress={open}
+        onPress={() => setIsOpen(true)}
       />
       {isOpen && <ListeningSheet onClose={() => setIsOpen(false)} />}
     </View>

@@ -6,7 +6,7 @@ import { useServices } from '@/hooks/use-services';
 import { voiceLanguageFacts } from '@/lib/voice/voice-languages';
 import type { SpeechFailure } from '@/services/speech-to-text';
 import { Banner } from '../ui/banner';
-import { Text } from '../ui/text';
+import { LiveText } from '../ui/live-text';
 
 export function SpeechFailureHelp({
   failure,
@@ -39,5 +39,5 @@ export function SpeechFailureHelp({
       />
     );
 
-  return <Text role="alert">{message}</Text>;
+  return <LiveText role="alert">{message}</LiveText>;
 }

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
+import { LiveText } from '../ui/live-text';
 import { Text } from '../ui/text';
 
 /** The props of a control that is bound to one value of a form. */
@@ -22,9 +23,9 @@ export function Field({ label, error, children }: FieldProps): ReactNode {
       <Text variant="label">{label}</Text>
       {children}
       {error ? (
-        <Text role="alert" variant="small" tone="error">
+        <LiveText role="alert" variant="small" tone="error">
           {error}
-        </Text>
+        </LiveText>
       ) : null}
     </View>
   );

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Text } from './text';
+import { LiveText } from './live-text';
 
 /** A Banner with nothing to tap. */
 export function Note({ message }: { message: string }): ReactNode {
   return (
     <View className="rounded-control bg-sand px-4 py-3">
-      <Text aria-live="polite" variant="small">
+      <LiveText role="alert" variant="small">
         {message}
-      </Text>
+      </LiveText>
     </View>
   );
 }

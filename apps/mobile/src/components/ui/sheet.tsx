@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThemeScope } from '@/theme/theme-scope';
 import { IconButton } from './icon-button';
@@ -16,6 +16,7 @@ interface SheetProps extends PropsWithChildren {
 export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Modal
@@ -48,7 +49,10 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
                 onPress={onClose}
               />
             </View>
-            <ScrollView contentContainerClassName="gap-4 px-5 pb-4">
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="gap-4 px-5 pb-4"
+            >
               {children}
             </ScrollView>
           </View>

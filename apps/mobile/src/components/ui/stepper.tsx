@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useServices } from '@/hooks/use-services';
 import type { Range } from '@/lib/forms/field-rules';
 import { IconButton } from './icon-button';
+import { LiveText } from './live-text';
 import { Text } from './text';
 
 interface StepperProps {
@@ -48,16 +49,15 @@ export function Stepper({
           isDisabled={isDisabled || value <= range.min}
           onPress={() => move(-range.step)}
         />
-        <Text
+        <LiveText
           role="status"
-          aria-live="polite"
           aria-label={`${label}: ${valueText}`}
           variant="strong"
           tone={isDisabled ? 'muted' : 'ink'}
           className="min-w-14 grow text-center"
         >
           {valueText}
-        </Text>
+        </LiveText>
         <IconButton
           variant="quiet"
           icon={Plus}

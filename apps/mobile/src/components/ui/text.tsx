@@ -20,7 +20,7 @@ const toneClasses: Record<Tone, string> = {
   canvas: 'text-canvas',
 };
 
-interface TextProps extends Omit<NativeTextProps, 'style'> {
+export interface TextProps extends Omit<NativeTextProps, 'style'> {
   variant?: TextVariant;
   tone?: Tone;
   /** Digits of equal width, so that a running timer doesn't jitter. */

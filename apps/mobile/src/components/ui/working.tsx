@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { usePalette } from '@/theme/use-palette';
-import { Text } from './text';
+import { LiveText } from './live-text';
 
 /** Says what the app is waiting for. Its child is the button that cancels. */
 export function Working({
@@ -11,9 +11,9 @@ export function Working({
   return (
     <View className="min-h-[52px] flex-row items-center gap-3">
       <ActivityIndicator aria-hidden color={usePalette().ink} />
-      <Text role="status" aria-live="polite" className="flex-1">
+      <LiveText role="alert" className="flex-1">
         {message}
-      </Text>
+      </LiveText>
       {children}
     </View>
   );

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Text } from '../ui/text';
+import { Text } from './text';
 
 interface FiguresProps {
   figures: { label: string; value: string }[];
-  variant: 'strong' | 'title';
+  variant: 'strong' | 'heading' | 'title';
 }
 
 /** A few numbers side by side, each above its label. */
