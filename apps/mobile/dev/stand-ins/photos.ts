@@ -8,7 +8,7 @@ const kept = new Map<string, string>();
 export const photos: Photos = {
   async pick() {
     const file = await pickFile('image/*');
-    if (!file) return 'cancelled';
+    if (!file) return 'canceled';
 
     const uri = await resizePhoto(URL.createObjectURL(file));
     return { uri, jpeg: await (await fetch(uri)).bytes() };

@@ -10,7 +10,7 @@ import {
   addManualItem,
   buildShoppingList,
   checkShoppingItem,
-  coverWithManualItems,
+  addMissing,
   listShopping,
   moveCheckedToPantry,
 } from './shopping';
@@ -85,15 +85,22 @@ describe('building', () => {
 
 describe('adding what is missing', () => {
   it('never doubles an item', () => {
-    coverWithManualItems(db, [grocery('egg', 4)]);
-    coverWithManualItems(db, [grocery('egg', 4)]);
+    addMissing(db, 'menemen', new Map([['egg', 4]]));
+    addMissing(db, 'menemen', new Map([['egg', 4]]));
 
     expect(eggs()).toMatchObject([{ qty: 4, source: 'manual' }]);
   });
 
-  it('raises an item that is too small', () => {
-    coverWithManualItems(db, [grocery('egg', 4)]);
-    coverWithManualItems(db, [grocery('egg', 6)]);
+  it('adds up what two recipes lack', () => {
+    addMissing(db, 'menemen', new Map([['egg', 4]]));
+    addMissing(db, 'oyakodon', new Map([['egg', 3]]));
+
+    expect(eggs()).toMatchObject([{ qty: 7 }]);
+  });
+
+  it('raises an item when the recipe is scaled up', () => {
+    addMissing(db, 'menemen', new Map([['egg', 4]]));
+    addMissing(db, 'menemen', new Map([['egg', 6]]));
 
     expect(eggs()).toMatchObject([{ qty: 6 }]);
   });

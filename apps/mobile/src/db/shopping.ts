@@ -4,8 +4,10 @@ import { aisleOf } from '@/lib/pantry/by-aisle';
 import { combiningKey, type Grocery } from '@/lib/pantry/grocery';
 import {
   groceriesForPlan,
+  groceryFor,
   type ShoppingItem,
 } from '@/lib/shopping/shopping-list';
+import type { Needs } from '@/lib/pantry/stock';
 import { shiftDay, type Day } from '@/lib/time/days';
 import type { Database } from './database';
 import { listPantry, stockPantry } from './pantry';
@@ -54,17 +56,31 @@ export function addManualItem(db: Database, grocery: Grocery): void {
   insertItems(db, [grocery], 'manual');
 }
 
-/** Sees to it that manual items cover these amounts, so that asking twice doubles nothing. */
-export function coverWithManualItems(db: Database, groceries: Grocery[]): void {
-  const manual = itemsFrom(db, 'manual');
+/** Two recipes' shortfalls add up on one manual item, and asking twice for one recipe doubles nothing. */
+export function addMissing(
+  db: Database,
+  recipeId: string,
+  shortfall: Needs,
+): void {
+  const manual = new Map(
+    itemsFrom(db, 'manual').map((item) => [combiningKey(item), item]),
+  );
 
-  for (const grocery of groceries) {
-    const listed = manual.find(
-      (item) => combiningKey(item) === combiningKey(grocery),
+  for (const [canonicalKey, size] of shortfall) {
+    const grocery = groceryFor(canonicalKey, size);
+    const listed = manual.get(combiningKey(grocery));
+    const missingByRecipe = { ...listed?.missingByRecipe, [recipeId]: size };
+    if (!listed) {
+      insertItems(db, [{ ...grocery, missingByRecipe }], 'manual');
+      continue;
+    }
+
+    const total = Object.values(missingByRecipe).reduce(
+      (sum, each) => sum + each,
     );
-    if (!listed) addManualItem(db, grocery);
-    else if (isLess(sizeOf(listed), sizeOf(grocery)))
-      changeAmount(db, listed, grocery);
+    updateItem(db, listed.id, { missingByRecipe });
+    if (isLess(sizeOf(listed), total))
+      changeAmount(db, listed, groceryFor(canonicalKey, total));
   }
 }
 
@@ -112,7 +128,11 @@ function itemsFrom(db: Database, source: Source): ShoppingItem[] {
     .all();
 }
 
-function insertItems(db: Database, groceries: Grocery[], source: Source): void {
+function insertItems(
+  db: Database,
+  groceries: (Grocery & Partial<ShoppingItem>)[],
+  source: Source,
+): void {
   if (groceries.length === 0) return;
   db.insert(shoppingItems)
     .values(

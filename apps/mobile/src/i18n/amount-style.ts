@@ -14,8 +14,8 @@ export function createAmountStyle(
     withUnit: (amount, unit, count) =>
       t(`amounts.of.${unit}`, { amount, count }),
     withCounter: (amount, counter) => t('amounts.counted', { amount, counter }),
-    withName: (amount, name, isCount) =>
-      t(isCount ? 'amounts.countWithName' : 'amounts.withName', {
+    withName: (amount, name, kind) =>
+      t(`amounts.withName.${kind}`, {
         amount,
         name,
       }),

@@ -1,14 +1,21 @@
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { openSettings } from 'expo-linking';
+import { openSettings, sendIntent } from 'expo-linking';
 import { getLocales } from 'expo-localization';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import type { Device } from './device';
+
+const android14 = 34;
 
 export const nativeDevice: Device = {
   languageTags: () => getLocales().map((locale) => locale.languageTag),
   usesImperialUnits: () => getLocales()[0].measurementSystem === 'us',
   openSettings: () => void openSettings(),
+  ...(Platform.OS === 'android' &&
+    Platform.Version >= android14 && {
+      openAlarmSettings: () =>
+        void sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM'),
+    }),
   vibrate(feel) {
     if (feel === 'tick') void Haptics.selectionAsync();
     else

@@ -4,6 +4,8 @@ export interface Device {
   usesImperialUnits(): boolean;
   /** Opens Lovage's page in the phone's settings. */
   openSettings(): void;
+  /** Only where the user has to allow alarms to ring on time: Android 14 and later. */
+  openAlarmSettings?: () => void;
   vibrate(feel: 'tick' | 'alert'): void;
   /** Keeps the screen on until the returned function is called. */
   keepAwake(tag: string): () => void;

@@ -24,7 +24,7 @@ export const nativePhotos: Photos = {
         ? ImagePicker.launchCameraAsync
         : ImagePicker.launchImageLibraryAsync;
     const { assets } = await launch({ mediaTypes: 'images' });
-    if (!assets?.[0]) return 'cancelled';
+    if (!assets?.[0]) return 'canceled';
 
     const uri = await resizePhoto(assets[0].uri);
     // The picker's full-size copy, which still has the location tags.

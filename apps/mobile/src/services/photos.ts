@@ -8,7 +8,7 @@ export interface Photo {
 
 /** Photos of supplement labels. A kept photo is known by its file name. */
 export interface Photos {
-  pick(source: PhotoSource): Promise<Photo | 'cancelled' | 'denied'>;
+  pick(source: PhotoSource): Promise<Photo | 'canceled' | 'denied'>;
   keep(photo: Photo): string;
   uriOf(name: string): string;
   remove(name: string): void;

@@ -89,7 +89,7 @@ describe('against a failing server', () => {
     expect(await failedAt).toBe(20_000);
   });
 
-  it('stops when cancelled', async () => {
+  it('stops when canceled', async () => {
     vi.stubGlobal('fetch', hang);
     const controller = new AbortController();
     const scan = clientOf(url).scan(new Uint8Array(), controller.signal);

@@ -32,7 +32,7 @@ export function createServerClient({
     init: RequestInit = {},
   ): Promise<unknown> {
     if (!url) throw new Error('EXPO_PUBLIC_API_URL is not set.');
-    if (signal.aborted) throw new Error('The request was cancelled.');
+    if (signal.aborted) throw new Error('The request was canceled.');
 
     const controller = new AbortController();
     const abort = (): void => controller.abort();

@@ -2,7 +2,7 @@ import type { Photo, Photos } from '@/services/photos';
 
 export class FakePhotos implements Photos {
   kept = new Set<string>();
-  toPick: Photo | 'cancelled' | 'denied' = {
+  toPick: Photo | 'canceled' | 'denied' = {
     uri: 'file:///cache/label.jpg',
     jpeg: new Uint8Array(),
   };

@@ -1,13 +1,13 @@
 import type { BarcodeLookup, LabelScanner } from '@/services/scanning';
 
-/** Gives a canned result or error after a delay, unless it is cancelled first. */
+/** Gives a canned result or error after a delay, unless it is canceled first. */
 class FakeCall {
   answer: unknown = new Error('Offline');
   delaySec = 0;
 
   protected respond(signal: AbortSignal) {
     return new Promise((resolve, reject) => {
-      signal.addEventListener('abort', () => reject(new Error('Cancelled')));
+      signal.addEventListener('abort', () => reject(new Error('Canceled')));
       setTimeout(
         () =>
           this.answer instanceof Error

@@ -55,7 +55,7 @@ it('offers to add by hand instead', async () => {
   await scan(null);
   await tap('Add by hand');
 
-  expect(screen).toHavePathname('/pantry/item');
+  expect(screen).toHavePathname('/pantry/new');
 });
 
 describe('with the camera denied', () => {

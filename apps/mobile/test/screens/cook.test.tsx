@@ -111,16 +111,17 @@ describe('a timer', () => {
 describe('finishing', () => {
   const lunch = planned(frittata);
 
-  async function finishWithTenEggs(slot = lunch) {
-    const { db } = await launch(
-      `${atStep(5)}&date=${slot.date}&meal=${slot.meal}`,
-      {
-        given({ db }) {
-          stockPantry(db, grocery('egg', 10));
-          fillSlot(db, slot);
-        },
+  function cookWithTenEggs(slot, step) {
+    return launch(`${atStep(step)}&date=${slot.date}&meal=${slot.meal}`, {
+      given({ db }) {
+        stockPantry(db, grocery('egg', 10));
+        fillSlot(db, slot);
       },
-    );
+    });
+  }
+
+  async function finishWithTenEggs(slot = lunch) {
+    const { db } = await cookWithTenEggs(slot, 5);
     await tap('Finish');
     return db;
   }
@@ -137,6 +138,22 @@ describe('finishing', () => {
     await tap('Take from pantry');
 
     expect(findSlot(db, lunch).takenFromPantry).toBe(true);
+  });
+
+  it('still marks tomorrow’s meal after a return through its timer', async () => {
+    const tomorrow = planned(frittata, { date: '2027-01-08' });
+    const { db } = await cookWithTenEggs(tomorrow, 4);
+    for (const label of [
+      'Start timer',
+      'Close',
+      /^Step 4/,
+      'Next',
+      'Finish',
+      'Take from pantry',
+    ])
+      await tap(label);
+
+    expect(findSlot(db, tomorrow).takenFromPantry).toBe(true);
   });
 
   it('can be undone', async () => {

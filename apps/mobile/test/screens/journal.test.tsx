@@ -47,7 +47,7 @@ it('saves the answers to the day’s two prompts', async () => {
 });
 
 it('asks the questions of the date that is picked', async () => {
-  await launch('/journal/edit');
+  await launch('/journal/new');
   await pick(/^Date/, '2027-01-02T12:00');
 
   expect(screen.getByLabelText(gratitude)).toBeVisible();
@@ -64,7 +64,7 @@ it('continues today’s entry rather than starting a second', async () => {
 });
 
 it('keeps the question and the answer when midnight passes', async () => {
-  const phone = await launch('/journal/edit', secondOfJanuary);
+  const phone = await launch('/journal/new', secondOfJanuary);
   await type(gratitude, 'Sam.');
   await returnAfter(phone, 600);
 
@@ -79,7 +79,7 @@ it('lists a dream after it is saved', async () => {
 });
 
 it('refuses an entry with nothing written', async () => {
-  await launch('/journal/edit');
+  await launch('/journal/new');
   await tap('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent(

@@ -82,6 +82,17 @@ describe('online', () => {
     ]);
   });
 
+  it('fills in the amount of a row that had only its name', async () => {
+    const phone = await openEditor({ answer: [zinc] });
+    await tap('Add a nutrient');
+    await type('Nutrient 1', 'zinc');
+    await scan(phone);
+
+    expect(screen.getByLabelText('Nutrient 1, Amount')).toHaveDisplayValue(
+      '15',
+    );
+  });
+
   it('stores no photo once it is removed', async () => {
     const { photos } = await scan(await openEditor({ answer: [zinc] }));
     await tap('Remove photo');

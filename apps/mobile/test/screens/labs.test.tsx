@@ -98,7 +98,7 @@ it('shows a small negative value as it was typed', async () => {
 });
 
 it('opens a keyboard that has a minus key', async () => {
-  await launch('/labs/edit');
+  await launch('/labs/new');
 
   expect(screen.getByLabelText('Value').props.keyboardType).toMatch(
     /^(numbers-and-punctuation|numeric)$/,
@@ -113,7 +113,7 @@ it.each([
     'The high end can’t be below the low end.',
   ],
 ])('refuses a %s of "%s"', async (field, text, message) => {
-  const { db } = await launch('/labs/edit?id=1', withGlucose);
+  const { db } = await launch('/labs/1', withGlucose);
   await type(field, text);
   await tap('Save');
 
@@ -140,7 +140,7 @@ it('deletes a result after asking', async () => {
 });
 
 it('says so when a link names no result', async () => {
-  await launch('/labs/edit?id=abc', withGlucose);
+  await launch('/labs/abc', withGlucose);
 
   expect(screen.getByText('This is no longer here')).toBeVisible();
 });

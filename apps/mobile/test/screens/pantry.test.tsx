@@ -47,7 +47,7 @@ describe('stocking', () => {
 
 describe('the form', () => {
   it('links a regional name and reads a decimal comma', async () => {
-    const { db } = await launch('/pantry/item');
+    const { db } = await launch('/pantry/new');
     await type('Name', ' Courgettes ');
     await type('Quantity', '1,5');
     await tap('Save');
@@ -63,14 +63,14 @@ describe('the form', () => {
     ['brocoli', 'Is it one of these? As typed, it matches no recipe.'],
     ['dish soap', 'This matches no recipe. It will be kept as you typed it.'],
   ])('says of "%s": %s', async (name, message) => {
-    await launch('/pantry/item');
+    await launch('/pantry/new');
     await type('Name', name);
 
     expect(screen.getByText(message)).toBeVisible();
   });
 
   it('fills in a usual amount for a chosen ingredient', async () => {
-    const { db } = await launch('/pantry/item?name=oil');
+    const { db } = await launch('/pantry/new?name=oil');
     await tap('Olive oil');
     await tap('Save');
 
@@ -85,7 +85,7 @@ describe('the form', () => {
     ['', 'Fill this in to save.'],
     ['12abc', 'Enter a number only, without letters or a unit.'],
   ])('refuses "%s" eggs and keeps the text', async (quantity, message) => {
-    await launch('/pantry/item?name=eggs');
+    await launch('/pantry/new?name=eggs');
     await type('Quantity', quantity);
     await tap('Save');
 
@@ -104,7 +104,7 @@ describe('the form', () => {
 
   it('does not round a quantity that was not touched', async () => {
     const { db } = await launch(
-      '/pantry/item?id=1',
+      '/pantry/1',
       holding(grocery('spinach', 1.55907, 'lb')),
     );
     await tap('Save');
@@ -113,20 +113,14 @@ describe('the form', () => {
   });
 
   it('deletes an item', async () => {
-    const { db } = await launch(
-      '/pantry/item?id=1',
-      holding(grocery('egg', 6)),
-    );
+    const { db } = await launch('/pantry/1', holding(grocery('egg', 6)));
     await tap('Delete');
 
     expect(listPantry(db)).toEqual([]);
   });
 
   it('undoes a delete', async () => {
-    const { db } = await launch(
-      '/pantry/item?id=1',
-      holding(grocery('egg', 6)),
-    );
+    const { db } = await launch('/pantry/1', holding(grocery('egg', 6)));
     await tap('Delete');
     await tap('Undo');
 
@@ -169,10 +163,7 @@ describe('searching by pantry', () => {
   });
 
   it('lists the recipes that use a pantry item', async () => {
-    await launch(
-      '/pantry/item?id=1',
-      holding(grocery('canned-sardines', 90, 'g')),
-    );
+    await launch('/pantry/1', holding(grocery('canned-sardines', 90, 'g')));
     await tap('Recipes that use it');
 
     expect(screen.getByLabelText(/ g protein/)).toHaveAccessibleName(

@@ -95,6 +95,12 @@ describe('a planned meal', () => {
     expect(screen.queryByText('Add missing to shopping list')).toBeNull();
   });
 
+  it('does not offer it when opened from Recipes either', async () => {
+    await launch(`/recipe/${frittata.id}`, having(lunch));
+
+    expect(screen.queryByText('Add missing to shopping list')).toBeNull();
+  });
+
   it('can be cleared', async () => {
     expect(findSlot(await choose('Remove from plan'), lunch)).toBeUndefined();
   });

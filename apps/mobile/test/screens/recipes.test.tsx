@@ -1,5 +1,6 @@
 import { recipes } from '@lovage/content';
 import { screen } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
 import { launch } from '../support/launch';
 import { control, open, tap, type } from '../support/user';
 
@@ -134,6 +135,15 @@ describe('scaling', () => {
     ).toBeVisible();
   });
 
+  it('tells a screen reader the new servings', async () => {
+    await launch(frittata);
+    await tap('More servings');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Servings: 4½',
+    );
+  });
+
   it('uses the chosen units', async () => {
     await launch(frittata, { settings: { units: 'imperial' } });
 
@@ -158,7 +168,7 @@ describe('the protein boost', () => {
     await launch(frittata);
     await tap('More protein');
 
-    expect(screen.getByLabelText('35 g protein')).toBeVisible();
+    expect(screen.getByLabelText('protein: 35 g')).toBeVisible();
   });
 
   it('repeats the caution about kidney disease', async () => {

@@ -50,6 +50,16 @@ describe('preferences', () => {
     expect(control('Water goal, 2,500 ml')).toBeVisible();
   });
 
+  it('lead to the alarm permission on a phone that has one', async () => {
+    const openAlarmSettings = jest.fn();
+    await launch('/settings', {
+      given: ({ device }) => Object.assign(device, { openAlarmSettings }),
+    });
+    await tap(/^Ring on time/);
+
+    expect(openAlarmSettings).toHaveBeenCalledTimes(1);
+  });
+
   it('refuse a water goal typed in liters', async () => {
     await launch('/settings/water-goal');
     await type('Water a day, in ml', '2.5');

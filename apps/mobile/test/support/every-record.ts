@@ -38,7 +38,13 @@ export function everyRecord(): Records {
     ],
     favorites: [{ recipeId: portion.recipeId, createdAt: at }],
     cookTimers: [
-      { ...portion, step: 1, endsAt: 1799311200000, pausedAt: 1799310900000 },
+      {
+        ...portion,
+        step: 1,
+        mealTime: { date, meal: 'lunch' },
+        endsAt: 1799311200000,
+        pausedAt: 1799310900000,
+      },
     ],
     planSlots: [
       { id: 4, date, meal: 'lunch', ...portion, takenFromPantry: true },
@@ -64,6 +70,7 @@ export function everyRecord(): Records {
         aisle: 'other',
         checked: true,
         source: 'manual',
+        missingByRecipe: { menemen: 0.25 },
       },
       {
         id: 2,
@@ -74,6 +81,7 @@ export function everyRecord(): Records {
         aisle: 'chilled',
         checked: false,
         source: 'plan',
+        missingByRecipe: {},
       },
     ],
     logEntries: [

@@ -57,7 +57,7 @@ export const kitchenShots: Shot[] = [
     path: '/pantry',
     prepare: (page, t) => page.getByLabel(t('pantry.quickAdd')).fill('chi'),
   },
-  { name: 'pantry-item', path: '/pantry/item?name=oil' },
+  { name: 'pantry-item', path: '/pantry/new?name=oil' },
   { name: 'pantry-scan', path: '/pantry/scan' },
   { name: 'shopping', path: '/shopping' },
 ];

@@ -11,7 +11,7 @@ import { useKeepAwake } from '@/hooks/use-keep-awake';
 import { readMealTime } from '@/lib/plan/plan-slot';
 import type { CookTimer } from '@/lib/recipes/cook-timer';
 import { readPortion } from '@/lib/recipes/portion';
-import { cookLink } from '@/lib/recipes/recipe-links';
+import { timerLink } from '@/lib/recipes/recipe-links';
 import { IngredientRow } from '../recipe/ingredient-row';
 import { Button } from '../ui/button';
 import { GoneScreen } from '../ui/gone-screen';
@@ -48,6 +48,7 @@ function Cooking({
   params: CookParams;
 }): ReactNode {
   const { t } = useTranslation();
+  const mealTime = readMealTime(params);
   const portion = readPortion(recipe, params);
   const { steps, needs, advice } = useScaledRecipe(recipe, portion);
   const timers = useCookTimers();
@@ -68,7 +69,7 @@ function Cooking({
 
   function open(timer: CookTimer): void {
     if (timer.recipeId === recipe.id) show(timer.step);
-    else router.push(cookLink(timer.recipeId, timer, timer.step));
+    else router.push(timerLink(timer));
   }
 
   return (
@@ -97,7 +98,7 @@ function Cooking({
             <FinishButton
               recipeId={recipe.id}
               needs={needs}
-              mealTime={readMealTime(params)}
+              mealTime={mealTime}
             />
           )}
         </View>
@@ -113,7 +114,12 @@ function Cooking({
         </View>
         {timerSec !== undefined && (
           <StepTimer
-            timedStep={{ recipeId: recipe.id, step, ...portion }}
+            timedStep={{
+              recipeId: recipe.id,
+              step,
+              mealTime: mealTime ?? null,
+              ...portion,
+            }}
             fullSeconds={timerSec}
           />
         )}

@@ -8,7 +8,7 @@ import {
 import { useHabitProgress } from '@/hooks/habits/use-habits';
 import { useToday } from '@/hooks/use-clock';
 import { useFormats } from '@/i18n/use-language';
-import { Figures } from '../charts/figures';
+import { Figures } from '../ui/figures';
 import { Banner } from '../ui/banner';
 import { CheckRow } from '../ui/check-row';
 

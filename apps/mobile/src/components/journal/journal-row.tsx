@@ -30,7 +30,7 @@ export const JournalRow = memo(function JournalRow(
     <Pressable
       role="button"
       aria-label={listText(t, [date, kind, excerpt])}
-      onPress={() => router.push(`/journal/edit?id=${entry.id}`)}
+      onPress={() => router.navigate(`/journal/${entry.id}`)}
       className={`${rowClasses} active:opacity-60`}
     >
       <Tile tint={tint}>

@@ -15,8 +15,8 @@ export function JournalScreen(): ReactNode {
   const { entries, loadMore } = useJournalEntries();
   const todaysEntry = useTodaysEntry();
   const todaysHref = todaysEntry
-    ? `/journal/edit?id=${todaysEntry.id}`
-    : '/journal/edit';
+    ? `/journal/${todaysEntry.id}`
+    : '/journal/new';
 
   return (
     <Screen
@@ -27,12 +27,12 @@ export function JournalScreen(): ReactNode {
             variant="quiet"
             label={t('journal.addDream')}
             className="grow"
-            onPress={() => router.push('/journal/edit?kind=dream')}
+            onPress={() => router.navigate('/journal/new?kind=dream')}
           />
           <Button
             label={t('journal.writeToday')}
             className="grow"
-            onPress={() => router.push(todaysHref)}
+            onPress={() => router.navigate(todaysHref)}
           />
         </View>
       }

@@ -26,7 +26,7 @@ export const LabResultRow = memo(function LabResultRow(
     <Pressable
       role="button"
       aria-label={listText(t, spoken)}
-      onPress={() => router.push(`/labs/edit?id=${result.id}`)}
+      onPress={() => router.navigate(`/labs/${result.id}`)}
       className="gap-1 border-b border-divider py-3 active:opacity-60"
     >
       <View className="flex-row flex-wrap justify-between gap-x-3">

@@ -24,13 +24,13 @@ export function LabsScreen(): ReactNode {
               variant="quiet"
               label={t('labs.analyze')}
               className="grow"
-              onPress={() => router.push('/labs/report')}
+              onPress={() => router.navigate('/labs/report')}
             />
           )}
           <Button
             label={t('labs.add')}
             className="grow"
-            onPress={() => router.push('/labs/edit')}
+            onPress={() => router.navigate('/labs/new')}
           />
         </View>
       }

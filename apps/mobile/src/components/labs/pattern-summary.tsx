@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormats } from '@/i18n/use-language';
 import type { LabPattern } from '@/lib/labs/analyze';
+import { Figures } from '../ui/figures';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { valueText } from './lab-text';
@@ -44,16 +45,13 @@ export function PatternSummary({
           ? t('labs.report.tooFew')
           : t(`labs.report.reasons.${trend}`)}
       </Text>
-      <View className="flex-row flex-wrap gap-x-3 gap-y-2">
-        {figures.map((figure) => (
-          <View key={figure} accessible className="grow">
-            <Text variant="caption" tone="muted">
-              {t(`labs.report.${figure}`)}
-            </Text>
-            <Text variant="label">{valueText(formats, pattern[figure])}</Text>
-          </View>
-        ))}
-      </View>
+      <Figures
+        variant="strong"
+        figures={figures.map((figure) => ({
+          label: t(`labs.report.${figure}`),
+          value: valueText(formats, pattern[figure]),
+        }))}
+      />
     </View>
   );
 }

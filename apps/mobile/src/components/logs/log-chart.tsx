@@ -13,7 +13,7 @@ import {
 } from '@/lib/charts/series';
 import type { LogName } from '@/lib/logs/routes';
 import { Chart } from '../charts/chart';
-import { Figures } from '../charts/figures';
+import { Figures } from '../ui/figures';
 import { NoticeLine } from '../notice/notice-line';
 import { ChoiceChips } from '../ui/choice-chips';
 import { Text } from '../ui/text';

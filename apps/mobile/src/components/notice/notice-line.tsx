@@ -8,7 +8,7 @@ import { Text } from '../ui/text';
 
 /** Goes wherever the app shows something that could be taken for medical advice. */
 export function NoticeLine({
-  onPress = () => router.push('/notice'),
+  onPress = () => router.navigate('/notice'),
 }: {
   onPress?(): void;
 }): ReactNode {

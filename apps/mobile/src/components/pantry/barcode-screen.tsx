@@ -4,10 +4,8 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  useBarcodeScan,
-  useCameraPermission,
-} from '@/hooks/pantry/use-barcode-scan';
+import { useBarcodeScan } from '@/hooks/pantry/use-barcode-scan';
+import { useCameraPermission } from '@/hooks/pantry/use-camera-permission';
 import { useServices } from '@/hooks/use-services';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
@@ -28,7 +26,7 @@ export function BarcodeScreen(): ReactNode {
         <Button
           variant="quiet"
           label={t('scan.barcode.byHand')}
-          onPress={() => router.replace('/pantry/item')}
+          onPress={() => router.replace('/pantry/new')}
         />
       }
     >

@@ -8,7 +8,7 @@ import { shelfName } from '@/lib/pantry/grocery';
 import { ingredientsNamed } from '@/lib/pantry/link-ingredient';
 import { suggestIngredients } from '@/lib/pantry/suggest-ingredients';
 import { Chip } from '../ui/chip';
-import { Text } from '../ui/text';
+import { LiveText } from '../ui/live-text';
 
 interface NameMatchProps {
   name: string;
@@ -25,10 +25,10 @@ export function NameMatch({ name, onChoose }: NameMatchProps): ReactNode {
   const [linked, another] = named;
   if (linked && !another) {
     return (
-      <Text aria-live="polite" variant="small" tone="positive">
+      <LiveText role="alert" variant="small" tone="positive">
         {/* The counted name shows what one piece is: garlic goes by the clove. */}
         {t('pantry.form.linked', { name: countedName(linked, 1, language) })}
-      </Text>
+      </LiveText>
     );
   }
 
@@ -36,9 +36,9 @@ export function NameMatch({ name, onChoose }: NameMatchProps): ReactNode {
   const guess = options.length > 0 ? 'near' : 'unknown';
   return (
     <View className="gap-2">
-      <Text aria-live="polite" variant="small" tone="muted">
+      <LiveText role="alert" variant="small" tone="muted">
         {t(`pantry.form.${another ? 'which' : guess}`)}
-      </Text>
+      </LiveText>
       <View className="flex-row flex-wrap gap-2">
         {options.map((ingredient) => (
           <Chip

@@ -31,7 +31,7 @@ export function PantryScreen(): ReactNode {
   }
 
   function openForm(): void {
-    router.navigate({ pathname: '/pantry/item', params: { name: typed } });
+    router.navigate({ pathname: '/pantry/new', params: { name: typed } });
     setTyped('');
   }
 
@@ -100,7 +100,7 @@ function PantryRow({ item }: { item: PantryItem }): ReactNode {
     <Row
       title={groceryName(item, style.language)}
       value={stockText(t, item, style)}
-      onPress={() => router.navigate(`/pantry/item?id=${item.id}`)}
+      onPress={() => router.navigate(`/pantry/${item.id}`)}
     />
   );
 }

@@ -8,7 +8,7 @@ import { useToday } from '@/hooks/use-clock';
 import { recipeTitle } from '@/i18n/kitchen-phrases';
 import { useLanguage } from '@/i18n/use-language';
 import type { PlanSlot } from '@/lib/plan/plan-slot';
-import { cookLink, recipeLink } from '@/lib/recipes/recipe-links';
+import { timerLink, recipeLink } from '@/lib/recipes/recipe-links';
 import { TimerRow } from '../cook/timer-row';
 import { RecipePicture } from '../recipes/recipe-picture';
 import { Row } from '../ui/row';
@@ -25,9 +25,7 @@ export function TodaysMeals(): ReactNode {
         <TimerRow
           key={`${timer.recipeId} ${timer.step}`}
           timer={timer}
-          onPress={() =>
-            router.navigate(cookLink(timer.recipeId, timer, timer.step))
-          }
+          onPress={() => router.navigate(timerLink(timer))}
         />
       ))}
       {slots.map((slot) => (

@@ -12,12 +12,12 @@ import {
   type Needs,
 } from '@/lib/pantry/stock';
 import type { IngredientLine } from '@/lib/recipes/ingredient-lines';
-import { groceriesFor } from '@/lib/shopping/shopping-list';
 import { Button } from '../ui/button';
 import { Section } from '../ui/section';
 import { IngredientRow } from './ingredient-row';
 
 interface IngredientsSectionProps {
+  recipeId: string;
   lines: IngredientLine[];
   needs: Needs;
   /** A planned meal reaches the shopping list through the plan, so it isn't offered twice. */
@@ -25,6 +25,7 @@ interface IngredientsSectionProps {
 }
 
 export function IngredientsSection({
+  recipeId,
   lines,
   needs,
   isPlanned,
@@ -60,7 +61,7 @@ export function IngredientsSection({
           icon={ShoppingBasket}
           label={t('recipe.addMissing')}
           className="mt-3"
-          onPress={() => addMissing(groceriesFor(shortfall))}
+          onPress={() => addMissing(recipeId, shortfall)}
         />
       )}
     </Section>

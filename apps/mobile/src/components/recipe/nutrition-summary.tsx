@@ -8,6 +8,7 @@ import { canBoost } from '@/lib/recipes/portion';
 import { proteinIngredients } from '@/lib/recipes/recipe-facts';
 import { nutritionPerServing, proteinGain } from '@/lib/recipes/scale';
 import { NoticeLine } from '../notice/notice-line';
+import { Figures } from '../ui/figures';
 import { Text } from '../ui/text';
 
 interface NutritionSummaryProps {
@@ -35,22 +36,24 @@ export const NutritionSummary = memo(function NutritionSummary({
             })
           : t('recipe.nutrition.label')}
       </Text>
-      <View className="flex-row flex-wrap gap-x-3 pb-3 pt-1">
-        <Figure
-          value={grams(nutrition.protein_g)}
-          label={t('recipe.nutrition.protein')}
-        />
-        <Figure
-          value={number(nutrition.kcal, 0)}
-          label={t('recipe.nutrition.kcal')}
-        />
-        <Figure
-          value={grams(nutrition.carbs_g)}
-          label={t('recipe.nutrition.carbs')}
-        />
-        <Figure
-          value={grams(nutrition.fat_g)}
-          label={t('recipe.nutrition.fat')}
+      <View className="pb-3 pt-1">
+        <Figures
+          variant="heading"
+          figures={[
+            {
+              label: t('recipe.nutrition.protein'),
+              value: grams(nutrition.protein_g),
+            },
+            {
+              label: t('recipe.nutrition.kcal'),
+              value: number(nutrition.kcal, 0),
+            },
+            {
+              label: t('recipe.nutrition.carbs'),
+              value: grams(nutrition.carbs_g),
+            },
+            { label: t('recipe.nutrition.fat'), value: grams(nutrition.fat_g) },
+          ]}
         />
       </View>
       <Text variant="caption" tone="muted">
@@ -64,19 +67,3 @@ export const NutritionSummary = memo(function NutritionSummary({
     </View>
   );
 });
-
-function Figure({ value, label }: { value: string; label: string }): ReactNode {
-  return (
-    <View
-      accessible
-      role="group"
-      aria-label={`${value} ${label}`}
-      className="grow"
-    >
-      <Text variant="heading">{value}</Text>
-      <Text variant="caption" tone="muted">
-        {label}
-      </Text>
-    </View>
-  );
-}

@@ -2,6 +2,7 @@ import { findRecipe, type Recipe } from '@lovage/content';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsComingUp } from '@/hooks/plan/use-plan';
 import { usePortion } from '@/hooks/recipes/use-portion';
 import { useScaledRecipe } from '@/hooks/recipes/use-scaled-recipe';
 import { readMealTime, type MealTime } from '@/lib/plan/plan-slot';
@@ -43,6 +44,7 @@ function RecipeDetail({
   const { t } = useTranslation();
   const { portion, isPlanned, change } = usePortion(recipe, mealTime);
   const { lines, steps, needs, advice } = useScaledRecipe(recipe, portion);
+  const isComingUp = useIsComingUp(recipe.id);
 
   return (
     <Screen
@@ -70,7 +72,8 @@ function RecipeDetail({
         <IngredientsSection
           lines={lines}
           needs={needs}
-          isPlanned={mealTime !== undefined}
+          recipeId={recipe.id}
+          isPlanned={mealTime !== undefined || isComingUp}
         />
         <AllergensSection recipe={recipe} />
         {advice && <Note message={t(`recipe.${advice}`)} />}

@@ -7,10 +7,10 @@ import { useShoppingActions } from '@/hooks/shopping/use-shopping';
 import { useLanguage } from '@/i18n/use-language';
 import { recipeOrders } from '@/lib/recipes/find-recipes';
 import { ingredientName } from '@/lib/recipes/recipe-facts';
-import { groceriesFor } from '@/lib/shopping/shopping-list';
 import { Banner } from '../ui/banner';
 import { ChoiceSheet } from '../ui/choice-sheet';
 import { Icon } from '../ui/icon';
+import { LiveText } from '../ui/live-text';
 import { Text } from '../ui/text';
 import type { FilterProps } from './filter-chips';
 
@@ -24,9 +24,9 @@ export function ResultsHeader({
   return (
     <View>
       <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
-        <Text aria-live="polite" variant="small" tone="muted">
+        <LiveText role="status" variant="small" tone="muted">
           {t('recipes.count', { count })}
-        </Text>
+        </LiveText>
         {byPantry ? (
           <Text variant="small" tone="muted">
             {t('recipes.order.best')}
@@ -79,7 +79,7 @@ function BestPurchase(): ReactNode {
   const { addMissing } = useShoppingActions();
   if (!purchase) return null;
 
-  const { canonicalKey, recipeCount, size } = purchase;
+  const { canonicalKey, recipeCount, recipeId, size } = purchase;
   return (
     <Banner
       message={t('recipes.purchase.message', {
@@ -87,7 +87,7 @@ function BestPurchase(): ReactNode {
         name: ingredientName(canonicalKey, language),
       })}
       action={t('recipes.purchase.action')}
-      onPress={() => addMissing(groceriesFor(new Map([[canonicalKey, size]])))}
+      onPress={() => addMissing(recipeId, new Map([[canonicalKey, size]]))}
     />
   );
 }

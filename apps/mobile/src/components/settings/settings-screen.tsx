@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useServices } from '@/hooks/use-services';
 import { useSettings, useUpdateSettings } from '@/hooks/use-settings';
 import { useFormats } from '@/i18n/use-language';
 import { glucoseUnits } from '@/lib/settings/settings';
@@ -18,6 +19,7 @@ import { RemindersSwitch } from './reminders-switch';
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
+  const { openAlarmSettings } = useServices().device;
   const settings = useSettings();
   const update = useUpdateSettings();
 
@@ -48,7 +50,7 @@ export function SettingsScreen(): ReactNode {
             value={t('settings.waterGoal.amount', {
               amount: formats.number(settings.waterGoal_ml),
             })}
-            onPress={() => router.push('/settings/water-goal')}
+            onPress={() => router.navigate('/settings/water-goal')}
           />
           <ChoiceRow
             label={t('settings.glucoseUnit')}
@@ -57,20 +59,27 @@ export function SettingsScreen(): ReactNode {
             onChange={(glucoseUnit) => update({ glucoseUnit })}
           />
           <RemindersSwitch />
+          {openAlarmSettings && (
+            <Row
+              title={t('settings.alarms.title')}
+              detail={t('settings.alarms.detail')}
+              onPress={openAlarmSettings}
+            />
+          )}
         </Section>
         <DataSection />
         <Section title={t('settings.about')}>
           <Row
             title={t('phases.guide.title')}
-            onPress={() => router.push('/phases')}
+            onPress={() => router.navigate('/phases')}
           />
           <Row
             title={t('notice.title')}
-            onPress={() => router.push('/notice')}
+            onPress={() => router.navigate('/notice')}
           />
           <Row
             title={t('settings.credits.title')}
-            onPress={() => router.push('/settings/credits')}
+            onPress={() => router.navigate('/settings/credits')}
           />
         </Section>
       </ScrollBody>

@@ -18,7 +18,7 @@ import { IconButton } from '../ui/icon-button';
 export const ShoppingRow = memo(function ShoppingRow({
   pantry,
   ...item
-}: ShoppingItem & { pantry: Grocery[] }): ReactNode {
+}: Omit<ShoppingItem, 'missingByRecipe'> & { pantry: Grocery[] }): ReactNode {
   const { t } = useTranslation();
   const style = useAmountStyle();
   const { check } = useShoppingActions();
@@ -39,14 +39,14 @@ export const ShoppingRow = memo(function ShoppingRow({
           : undefined
       }
       isChecked={item.checked}
-      onChange={(checked) => check(item, checked)}
+      onChange={(checked) => check(item.id, checked)}
       trailing={
         item.source === 'manual' && (
           <IconButton
             variant="quiet"
             icon={Pencil}
             label={t('shopping.edit', { name })}
-            onPress={() => router.navigate(`/shopping/item?id=${item.id}`)}
+            onPress={() => router.navigate(`/shopping/${item.id}`)}
           />
         )
       }

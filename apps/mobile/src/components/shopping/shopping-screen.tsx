@@ -18,7 +18,7 @@ import { Screen } from '../ui/screen';
 import { ShoppingRow } from './shopping-row';
 
 function addItem(): void {
-  router.navigate('/shopping/item');
+  router.navigate('/shopping/new');
 }
 
 export function ShoppingScreen(): ReactNode {
@@ -54,7 +54,9 @@ export function ShoppingScreen(): ReactNode {
     >
       <AisleList
         items={items}
-        renderItem={(item) => <ShoppingRow {...item} pantry={pantry} />}
+        renderItem={({ missingByRecipe, ...shown }) => (
+          <ShoppingRow {...shown} pantry={pantry} />
+        )}
         whenEmpty={
           <EmptyState
             icon={ShoppingBasket}

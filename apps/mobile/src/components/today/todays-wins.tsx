@@ -14,7 +14,7 @@ import { Button } from '../ui/button';
 import { Input } from '../ui/input';
 import { Row } from '../ui/row';
 import { Section } from '../ui/section';
-import { Text } from '../ui/text';
+import { LiveText } from '../ui/live-text';
 
 export function TodaysWins({ today }: { today: Day }): ReactNode {
   const { t } = useTranslation();
@@ -69,10 +69,10 @@ function WinForm(): ReactNode {
           />
         )}
       </View>
-      {fieldState.isDirty && fieldState.error && (
-        <Text role="alert" variant="small" tone="error">
+      {fieldState.isDirty && fieldState.error?.message && (
+        <LiveText role="alert" variant="small" tone="error">
           {fieldState.error.message}
-        </Text>
+        </LiveText>
       )}
     </View>
   );

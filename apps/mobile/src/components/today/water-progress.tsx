@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useWaterTotal } from '@/hooks/logs/use-entries';
-import { useEntryActions } from '@/hooks/logs/use-entry-actions';
+import { useRunCommand } from '@/hooks/commands/use-run-command';
 import { useSettings } from '@/hooks/use-settings';
 import { useFormats } from '@/i18n/use-language';
 import { logRoutes } from '@/lib/logs/routes';
@@ -19,7 +19,7 @@ export function WaterProgress({ today }: { today: Day }): ReactNode {
   const { number } = useFormats();
   const { waterGoal_ml: goalMl, units } = useSettings();
   const totalMl = useWaterTotal(today);
-  const { addWater } = useEntryActions();
+  const runCommand = useRunCommand();
 
   const inMl = { total: number(totalMl, 0), goal: number(goalMl) };
   const spoken = t('today.waterSpoken', inMl);
@@ -57,7 +57,9 @@ export function WaterProgress({ today }: { today: Day }): ReactNode {
           icon={Plus}
           label={t('logs.water.metric', { ml: glassMl })}
           spokenLabel={t('today.addWater', { ml: glassMl })}
-          onPress={() => addWater(glassMl)}
+          onPress={() =>
+            runCommand({ kind: 'logWater', ml: glassMl }, new Date())
+          }
         />
       </View>
       <ProgressRail color="water" share={totalMl / goalMl} />

@@ -3,6 +3,7 @@ CREATE TABLE `cookTimers` (
 	`servings` real NOT NULL,
 	`proteinBoost_g` integer NOT NULL,
 	`step` integer NOT NULL,
+	`mealTime` text,
 	`endsAt` integer NOT NULL,
 	`pausedAt` integer,
 	PRIMARY KEY(`recipeId`, `step`)
@@ -42,7 +43,8 @@ CREATE TABLE `shoppingItems` (
 	`unit` text NOT NULL,
 	`aisle` text NOT NULL,
 	`checked` integer DEFAULT false NOT NULL,
-	`source` text NOT NULL
+	`source` text NOT NULL,
+	`missingByRecipe` text DEFAULT '{}' NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `logEntries` (

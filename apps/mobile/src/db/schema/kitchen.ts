@@ -7,6 +7,7 @@ import {
   text,
   uniqueIndex,
 } from 'drizzle-orm/sqlite-core';
+import type { MealTime } from '@/lib/plan/plan-slot';
 import { flag, rowId } from './columns';
 
 const portionColumns = () => ({
@@ -33,6 +34,7 @@ export const cookTimers = sqliteTable(
   {
     ...portionColumns(),
     step: integer().notNull(),
+    mealTime: text({ mode: 'json' }).$type<MealTime>(),
     /** Milliseconds since 1970, as is `pausedAt`. */
     endsAt: integer().notNull(),
     pausedAt: integer(),
@@ -63,4 +65,8 @@ export const shoppingItems = sqliteTable('shoppingItems', {
   aisle: text({ enum: aisles }).notNull(),
   checked: flag().default(false),
   source: text({ enum: ['plan', 'manual'] }).notNull(),
+  missingByRecipe: text({ mode: 'json' })
+    .$type<Record<string, number>>()
+    .notNull()
+    .default({}),
 });

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { deleteEntry, logWater, saveEntry } from '@/db/log-entries';
-import { useFormats } from '@/i18n/use-language';
+import { deleteEntry, saveEntry } from '@/db/log-entries';
 import type { LogEntry, NewEntry } from '@/lib/logs/entry';
 import { needsHelpLine } from '@/lib/logs/glucose';
 import { showToast } from '@/store/toast';
@@ -10,12 +9,10 @@ import { useWrite } from '../use-write';
 interface EntryActions {
   save(entry: NewEntry | LogEntry): boolean;
   remove(entry: LogEntry): boolean;
-  addWater(ml: number): boolean;
 }
 
 export function useEntryActions(): EntryActions {
   const { t } = useTranslation();
-  const { number } = useFormats();
   const write = useWrite();
 
   return {
@@ -32,14 +29,6 @@ export function useEntryActions(): EntryActions {
         () =>
           showToast(t('logs.deleted'), () =>
             write((db) => saveEntry(db, entry)),
-          ),
-      ),
-    addWater: (ml) =>
-      write(
-        (db) => logWater(db, ml, new Date()),
-        (id) =>
-          showToast(t('today.waterAdded', { ml: number(ml) }), () =>
-            write((db) => deleteEntry(db, id)),
           ),
       ),
   };

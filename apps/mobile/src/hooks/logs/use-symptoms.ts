@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { chartedSymptoms, earlierSymptomNames } from '@/db/log-entries';
-import { useLanguage } from '@/i18n/use-language';
 import type { DailyValue } from '@/lib/charts/series';
 import { distinctNames, severitiesOf, suggestNames } from '@/lib/logs/symptoms';
 import { useToday } from '../use-clock';
@@ -15,25 +14,21 @@ interface SymptomChart {
 }
 
 export function useSymptomChart(): SymptomChart {
-  const language = useLanguage();
   const days = useLiveQuery(['logEntries'], chartedSymptoms, useToday());
   const [wanted, choose] = useState('');
 
-  const names = distinctNames(
-    days.map(({ name }) => name),
-    language,
-  );
+  const names = distinctNames(days.map(({ name }) => name));
   const chosen = names.includes(wanted) ? wanted : (names[0] ?? '');
 
   return {
     names,
     chosen,
     choose,
-    values: severitiesOf(days, chosen, language),
+    values: severitiesOf(days, chosen),
   };
 }
 
 export function useSymptomSuggestions(typed: string): string[] {
   const earlier = useLiveQuery(['logEntries'], earlierSymptomNames);
-  return suggestNames(earlier, typed, useLanguage());
+  return suggestNames(earlier, typed);
 }

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useLanguage } from '@/i18n/use-language';
 import { draftOf } from '@/lib/pantry/grocery-form';
-import { useCancellable } from '../use-cancellable';
+import { useCancelable } from '../use-cancelable';
 import { useServices } from '../use-services';
 
 type Status = 'aiming' | 'lookingUp' | 'notFound' | 'offline';
@@ -15,7 +15,7 @@ export function useBarcodeScan(): {
 } {
   const { barcodeLookup, device } = useServices();
   const language = useLanguage();
-  const request = useCancellable();
+  const request = useCancelable();
   const [status, setStatus] = useState<Status>('aiming');
   // The camera reports a code again before the next render can stop it.
   const hasCode = useRef(false);
@@ -32,7 +32,7 @@ export function useBarcodeScan(): {
         const product = await barcodeLookup.find(code, request.begin());
         if (product)
           router.replace({
-            pathname: '/pantry/item',
+            pathname: '/pantry/new',
             params: draftOf(product, code, language),
           });
         else setStatus('notFound');
@@ -45,20 +45,4 @@ export function useBarcodeScan(): {
       setStatus('aiming');
     },
   };
-}
-
-/** Undefined while the phone is asking. */
-export function useCameraPermission(): boolean | undefined {
-  const { barcodeCamera, device } = useServices();
-  const [isAllowed, setIsAllowed] = useState<boolean>();
-
-  useEffect(() => {
-    void barcodeCamera.requestPermission().then(setIsAllowed);
-    // Only a check: on Android a request leaves the app, and returning would request again.
-    return device.onForeground(
-      () => void barcodeCamera.isAllowed().then(setIsAllowed),
-    );
-  }, [barcodeCamera, device]);
-
-  return isAllowed;
 }

@@ -12,6 +12,7 @@ import type { PlannedMeal, PlanSlot } from '@/lib/plan/plan-slot';
 import type { Portion } from '@/lib/recipes/portion';
 import { shiftDay, type Day } from '@/lib/time/days';
 import { showToast } from '@/store/toast';
+import { useToday } from '../use-clock';
 import { useConfirm } from '../use-confirm';
 import { useLiveQuery } from '../use-live-query';
 import { useStorage } from '../use-storage';
@@ -23,6 +24,13 @@ export function useSlots(first: Day, dayCount: number): PlanSlot[] {
     listSlots,
     first,
     shiftDay(first, dayCount - 1),
+  );
+}
+
+/** Whether the recipe is planned for the next seven days, and still to be cooked. */
+export function useIsComingUp(recipeId: string): boolean {
+  return useSlots(useToday(), 7).some(
+    (slot) => slot.recipeId === recipeId && !slot.takenFromPantry,
   );
 }
 

@@ -7,7 +7,7 @@ import { recipeTitle } from '@/i18n/kitchen-phrases';
 import { useLanguage } from '@/i18n/use-language';
 import type { LocalNotification } from '@/lib/notifications/local-notification';
 import { isRunning, type CookTimer } from '@/lib/recipes/cook-timer';
-import { cookLink } from '@/lib/recipes/recipe-links';
+import { timerLink } from '@/lib/recipes/recipe-links';
 import { useScheduledNotifications } from '../notifications/use-scheduled-notifications';
 import { useForegroundCount } from '../use-foreground-count';
 import { useServices } from '../use-services';
@@ -71,7 +71,7 @@ function alarmFor(
       title: recipeTitle(t, recipeId, language),
       step,
     }),
-    href: cookLink(recipeId, timer, step),
+    href: timerLink(timer),
     trigger: { kind: 'once', at: endsAt },
   };
 }

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import {
   addManualItem,
+  addMissing,
   buildShoppingList,
   checkShoppingItem,
-  coverWithManualItems,
   deleteShoppingItems,
   editManualItem,
   findManualItem,
@@ -13,6 +13,7 @@ import {
 } from '@/db/shopping';
 import { useLanguage } from '@/i18n/use-language';
 import { groceryName, type Grocery } from '@/lib/pantry/grocery';
+import type { Needs } from '@/lib/pantry/stock';
 import type { ShoppingItem } from '@/lib/shopping/shopping-list';
 import type { Day } from '@/lib/time/days';
 import { showToast } from '@/store/toast';
@@ -31,10 +32,10 @@ export function useEditedShoppingItem(): Edited<ShoppingItem> {
 interface ShoppingActions {
   build(monday: Day): boolean;
   add(grocery: Grocery): boolean;
-  addMissing(groceries: Grocery[]): boolean;
+  addMissing(recipeId: string, shortfall: Needs): boolean;
   edit(item: ShoppingItem, grocery: Grocery): boolean;
   remove(item: ShoppingItem): boolean;
-  check(item: ShoppingItem, checked: boolean): boolean;
+  check(id: number, checked: boolean): boolean;
   moveChecked(): boolean;
 }
 
@@ -46,9 +47,9 @@ export function useShoppingActions(): ShoppingActions {
   return {
     build: (monday) => write((db) => buildShoppingList(db, monday)),
     add: (grocery) => write((db) => addManualItem(db, grocery)),
-    addMissing: (groceries) =>
+    addMissing: (recipeId, shortfall) =>
       write(
-        (db) => coverWithManualItems(db, groceries),
+        (db) => addMissing(db, recipeId, shortfall),
         () => showToast(t('shopping.added')),
       ),
     edit: ({ id }, grocery) => write((db) => editManualItem(db, id, grocery)),
@@ -61,8 +62,7 @@ export function useShoppingActions(): ShoppingActions {
             () => write((db) => restoreShoppingItem(db, item)),
           ),
       ),
-    check: ({ id }, checked) =>
-      write((db) => checkShoppingItem(db, id, checked)),
+    check: (id, checked) => write((db) => checkShoppingItem(db, id, checked)),
     moveChecked: () =>
       write(moveCheckedToPantry, (count) => {
         if (count > 0) showToast(t('shopping.moved', { count }));

@@ -2,7 +2,7 @@ import type { Nutrient } from '@lovage/shared';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Photo, PhotoSource } from '@/services/photos';
-import { useCancellable } from '../use-cancellable';
+import { useCancelable } from '../use-cancelable';
 import { useServices } from '../use-services';
 
 export type ScanStatus =
@@ -21,7 +21,7 @@ export function useLabelScan({ onScanned, onFailed }: ScanListeners): {
 } {
   const { t } = useTranslation();
   const { dialogs, labelScanner, photos } = useServices();
-  const request = useCancellable();
+  const request = useCancelable();
   const [status, setStatus] = useState<ScanStatus>('idle');
 
   function fail(failure: Failure): void {
@@ -30,7 +30,7 @@ export function useLabelScan({ onScanned, onFailed }: ScanListeners): {
   }
 
   async function pickPhoto(): Promise<
-    Photo | 'cancelled' | 'denied' | 'unreadable'
+    Photo | 'canceled' | 'denied' | 'unreadable'
   > {
     const source = await dialogs.ask<PhotoSource>({
       title: t('scan.label.action'),
@@ -41,7 +41,7 @@ export function useLabelScan({ onScanned, onFailed }: ScanListeners): {
       ],
       dismissLabel: t('common.cancel'),
     });
-    return source ? photos.pick(source).catch(() => 'unreadable') : 'cancelled';
+    return source ? photos.pick(source).catch(() => 'unreadable') : 'canceled';
   }
 
   async function scan(signal: AbortSignal): Promise<void> {
@@ -50,7 +50,7 @@ export function useLabelScan({ onScanned, onFailed }: ScanListeners): {
     setStatus('idle');
 
     const photo = await pickPhoto();
-    if (photo === 'cancelled') return;
+    if (photo === 'canceled') return;
     if (photo === 'denied') return setStatus('denied');
     if (photo === 'unreadable') return fail('unreadable');
 

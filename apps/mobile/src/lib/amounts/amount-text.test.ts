@@ -80,6 +80,12 @@ describe('under ⅛ tsp', () => {
     expect(shown(0.12, 'tsp')).toBe('a pinch');
   });
 
+  it('takes "of" in running text', () => {
+    expect(nameAmount('pinch', 'salt', styleOf()).phrase).toBe(
+      'a pinch of salt',
+    );
+  });
+
   it('is a few drops of a liquid', () => {
     expect(shown(0.12, 'tsp', { of: 'olive-oil' })).toBe('a few drops');
   });

@@ -16,7 +16,11 @@ export interface AmountStyle {
   system: UnitSystem;
   withUnit(amount: string, unit: Exclude<Unit, 'piece'>, count: number): string;
   withCounter(amount: string, counter: string): string;
-  withName(amount: string, name: string, isCount: boolean): string;
+  withName(
+    amount: string,
+    name: string,
+    kind: 'measure' | 'count' | 'trace',
+  ): string;
   trace(trace: Trace): string;
 }
 
@@ -56,13 +60,19 @@ export function nameAmount(
   of: Ingredient | string,
   style: AmountStyle,
 ): NamedAmount {
-  const [first] = typeof rounded === 'string' ? [] : rounded;
+  const isTrace = typeof rounded === 'string';
+  const [first] = isTrace ? [] : rounded;
   const count = first?.unit === 'piece' ? first.qty : null;
   const isTyped = typeof of === 'string';
   const amount = amountText(rounded, isTyped ? undefined : of, style);
   const name = isTyped ? of : countedName(of, count, style.language);
+  const kind = count === null ? 'measure' : 'count';
 
-  return { amount, name, phrase: style.withName(amount, name, count !== null) };
+  return {
+    amount,
+    name,
+    phrase: style.withName(amount, name, isTrace ? 'trace' : kind),
+  };
 }
 
 function quantityText(

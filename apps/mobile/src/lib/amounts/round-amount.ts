@@ -1,4 +1,4 @@
-import type { Ingredient, Quantity } from '@lovage/content';
+import type { Ingredient, Quantity, Unit } from '@lovage/content';
 import type { UnitSystem } from '../settings/settings';
 import {
   inUnit,
@@ -23,6 +23,20 @@ export interface Measuring {
 
 const quarter = 0.25;
 
+const metricSteps: Partial<Record<Unit, number>> = {
+  g: 1,
+  ml: 1,
+  kg: 0.001,
+  l: 0.001,
+};
+
+/** The smallest difference that an amount in this unit can show. */
+export function finestStep(unit: Unit, canonicalKey?: string | null): number {
+  // Half a beaten egg can be measured out, but a quarter can't.
+  if (unit === 'piece' && canonicalKey === 'egg') return 0.5;
+  return unit === 'lb' ? quarter / 16 : (metricSteps[unit] ?? quarter);
+}
+
 /** The one place where an exact quantity is rounded, for display. */
 export function roundAmount(
   quantity: Quantity,
@@ -32,8 +46,7 @@ export function roundAmount(
 
   switch (kindOf(quantity)) {
     case 'count': {
-      // Half a beaten egg can be measured out, but a quarter can't.
-      const step = ingredient?.canonicalKey === 'egg' ? 0.5 : quarter;
+      const step = finestStep('piece', ingredient?.canonicalKey);
       return [{ qty: Math.max(step, round(size, step)), unit: 'piece' }];
     }
     case 'mass':

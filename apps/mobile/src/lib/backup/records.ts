@@ -4,7 +4,7 @@ import * as z from 'zod/mini';
 import type { Range } from '../forms/field-rules';
 import { journalKinds } from '../journal/journal-entry';
 import { hasOrderedRange, labValueRange } from '../labs/lab-result';
-import { qualityRange, severityRange } from '../logs/entry-form';
+import { qualityRange, severityRange, sleepRange } from '../logs/entry-form';
 import { glucoseScales } from '../logs/glucose';
 import { waterRange } from '../logs/water';
 import { boostRange, servingsRange } from '../recipes/portion';
@@ -85,6 +85,7 @@ export const recordsSchema = z.strictObject({
     z.strictObject({
       ...portion,
       step: integer({ min: 0, max: 99 }),
+      mealTime: z.nullable(z.strictObject({ date: day, meal: z.enum(meals) })),
       endsAt: timestamp,
       pausedAt: z.nullable(timestamp),
     }),
@@ -111,6 +112,7 @@ export const recordsSchema = z.strictObject({
       aisle: z.enum(aisles),
       checked: z.boolean(),
       source: z.enum(['plan', 'manual']),
+      missingByRecipe: z.record(name, grocery.qty),
     }),
   ),
 
@@ -130,7 +132,7 @@ export const recordsSchema = z.strictObject({
       z.strictObject({
         ...logEntry,
         type: z.literal('sleep'),
-        value: number({ min: 0, max: 16 }),
+        value: number(sleepRange),
         quality: integer(qualityRange),
       }),
       z.strictObject({

@@ -1,3 +1,4 @@
+import { nameKey } from '../locale/name-key';
 import { cached } from '../cached';
 import type { LabResult } from './lab-result';
 
@@ -8,7 +9,7 @@ const mostOffered = 6;
 
 /** The series with the most recent result comes first. */
 export function groupIntoSeries(results: LabResult[]): Series[] {
-  const keyOf = cached(comparable);
+  const keyOf = cached(nameKey);
   const seriesByKey = new Map<string, Series>();
 
   for (const result of [...results].sort(latestFirst)) {
@@ -22,25 +23,15 @@ export function groupIntoSeries(results: LabResult[]): Series[] {
 
 /** The latest result of each earlier test whose name holds what is typed so far. */
 export function earlierTests(results: LabResult[], typed: string): LabResult[] {
-  const part = comparable(typed);
+  const part = nameKey(typed);
 
   return groupIntoSeries(results)
     .map(([latest]) => latest)
-    .filter(({ test }) => comparable(test).includes(part))
+    .filter(({ test }) => nameKey(test).includes(part))
     .slice(0, mostOffered);
 }
 
 function latestFirst(a: LabResult, b: LabResult): number {
   if (a.date === b.date) return b.id - a.id;
   return a.date < b.date ? 1 : -1;
-}
-
-/** In upper case, where ß meets SS. Turkish writes the capital of i with a dot. */
-function comparable(text: string): string {
-  return text
-    .normalize('NFKC')
-    .trim()
-    .replace(/\s+/g, ' ')
-    .toUpperCase()
-    .replace(/İ/g, 'I');
 }

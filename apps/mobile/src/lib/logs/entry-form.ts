@@ -9,7 +9,7 @@ import { waterRange } from './water';
 
 export const severityRange: Range = { min: 0, max: 10 };
 export const qualityRange: Range = { min: 1, max: 5 };
-const sleepRange: Range = { min: 0, max: 16 };
+export const sleepRange: Range = { min: 0, max: 16 };
 const longestSymptomName = 40;
 const longestWin = 280;
 

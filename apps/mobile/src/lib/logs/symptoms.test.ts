@@ -2,21 +2,21 @@ import { expect, it } from 'vitest';
 import { distinctNames, severitiesOf, suggestNames } from './symptoms';
 
 it.each([
-  ['en', ['Bloating', 'Headache', 'bloating'], ['Bloating', 'Headache']],
-  ['tr', ['İshal', 'ishal'], ['İshal']],
-])(
-  'lists a name once whatever its case, in %s',
-  (language, names, distinct) => {
-    expect(distinctNames(names, language)).toEqual(distinct);
-  },
-);
+  [
+    ['Bloating', 'Headache', 'bloating'],
+    ['Bloating', 'Headache'],
+  ],
+  [['İshal', 'ishal'], ['İshal']],
+])('lists a name once whatever its case: %j', (names, distinct) => {
+  expect(distinctNames(names)).toEqual(distinct);
+});
 
 it.each([
   ['', ['Bloating', 'Headache']],
   [' ACHE', ['Headache']],
   ['Headache', []],
 ])('suggests for "%s" the earlier names %j', (typed, names) => {
-  expect(suggestNames(['Bloating', 'Headache'], typed, 'en')).toEqual(names);
+  expect(suggestNames(['Bloating', 'Headache'], typed)).toEqual(names);
 });
 
 it('charts the highest severity of one name, in any case', () => {
@@ -26,7 +26,7 @@ it('charts the highest severity of one name, in any case', () => {
     { date: '2027-01-07', name: 'Headache', value: 9 },
   ];
 
-  expect(severitiesOf(days, 'Bloating', 'en')).toEqual([
+  expect(severitiesOf(days, 'Bloating')).toEqual([
     { date: '2027-01-07', value: 6 },
   ]);
 });

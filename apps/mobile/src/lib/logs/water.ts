@@ -1,3 +1,4 @@
+import { unitFacts } from '@lovage/content';
 import type { Range } from '../forms/field-rules';
 
 /** What one entry can hold, in ml. */
@@ -5,8 +6,6 @@ export const waterRange: Range = { min: 50, max: 2000 };
 
 export const glassMl = 250;
 
-const mlPerFluidOunce = 29.5735;
-
 export function toFluidOunces(ml: number): number {
-  return ml / mlPerFluidOunce;
+  return ml / unitFacts.floz.size;
 }

@@ -5,14 +5,14 @@ import {
   type NamedAmount,
 } from '../amounts/amount-text';
 import { roundToNearest, roundUp, type Round } from '../amounts/quantity';
-import { roundAmount, type Amount } from '../amounts/round-amount';
+import { finestStep, roundAmount, type Amount } from '../amounts/round-amount';
 import type { UnitSystem } from '../settings/settings';
 import { ingredientOf, type Grocery } from './grocery';
 
-/** Units that packs come in and recipes never show, with the step that each is shown in. */
-const packUnitSteps: Record<UnitSystem, Partial<Record<Unit, number>>> = {
-  metric: { kg: 0.001, l: 0.001 },
-  imperial: { floz: 0.25 },
+/** Units that packs come in and recipes never show. */
+const packUnits: Record<UnitSystem, Unit[]> = {
+  metric: ['kg', 'l'],
+  imperial: ['floz'],
 };
 
 export function heldText(grocery: Grocery, style: AmountStyle): NamedAmount {
@@ -44,8 +44,8 @@ function roundGrocery(
   const { qty, unit } = grocery;
   if (qty === 0) return [];
 
-  const step = packUnitSteps[system][unit];
-  if (step && qty >= 1) return [{ qty: round(qty, step), unit }];
+  if (packUnits[system].includes(unit) && qty >= 1)
+    return [{ qty: round(qty, finestStep(unit)), unit }];
   return roundAmount(grocery, {
     system,
     ingredient: ingredientOf(grocery),

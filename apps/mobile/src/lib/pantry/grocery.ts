@@ -6,6 +6,7 @@ import {
   type Quantity,
 } from '@lovage/content';
 import { inUnit, kindOf, roundToNearest, sizeOf } from '../amounts/quantity';
+import { nameKey } from '../locale/name-key';
 import type { UnitSystem } from '../settings/settings';
 
 /** Something in the pantry or on the shopping list. */
@@ -45,7 +46,7 @@ export function shelfName(ingredient: Ingredient, language: Language): string {
 
 /** Equal for the same thing in the same kind of unit, whose quantities can be added. */
 export function combiningKey(grocery: Grocery): string {
-  return `${kindOf(grocery)} ${grocery.canonicalKey ?? `"${grocery.name.toLowerCase()}"`}`;
+  return `${kindOf(grocery)} ${grocery.canonicalKey ?? nameKey(grocery.name)}`;
 }
 
 /** A usual pack of an ingredient, as a round figure in the user's units. */

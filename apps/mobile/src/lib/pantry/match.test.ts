@@ -39,6 +39,16 @@ describe('a match', () => {
     });
   });
 
+  it.each([
+    [7, []],
+    [6.75, ['chicken-breast']],
+  ])('with %d oz of the 7 oz shown is low on %j', (ounces, low) => {
+    expect(
+      frittataWith('chicken-breast', grocery('chicken-breast', ounces, 'oz'))
+        .low,
+    ).toEqual(low);
+  });
+
   it('is never low on a staple', () => {
     expect(
       frittataWith('olive-oil', grocery('olive-oil', 1, 'ml')).low,
@@ -88,7 +98,7 @@ describe('ranking', () => {
     );
   });
 
-  it('then keeps the order by title', () => {
+  it('then keeps the order it was given', () => {
     expect(ranked(dish('a', onion), dish('b', egg))).toEqual(['a', 'b']);
   });
 });
@@ -105,6 +115,7 @@ describe('the best purchase', () => {
     expect(bestPurchase(dishes, stockOf([egg]))).toEqual({
       canonicalKey: 'lemon',
       recipeCount: 2,
+      recipeId: 'c',
       size: 3,
     });
   });

@@ -12,7 +12,8 @@ export interface PantryMatch {
 export interface Purchase {
   canonicalKey: string;
   recipeCount: number;
-  /** Enough for any one of those recipes. */
+  /** The recipe that lacks the most of it, and how much. */
+  recipeId: string;
   size: number;
 }
 
@@ -52,23 +53,23 @@ export function bestPurchase(
   recipes: Recipe[],
   stock: Stock,
 ): Purchase | undefined {
-  const sizesByKey = new Map<string, number[]>();
+  const purchases = new Map<string, Purchase>();
   for (const recipe of recipes) {
     const [only, another] = shortfallOf(needsAsWritten(recipe), stock);
     if (!only || another) continue;
 
     const [canonicalKey, size] = only;
-    sizesByKey.set(canonicalKey, [
-      ...(sizesByKey.get(canonicalKey) ?? []),
-      size,
-    ]);
+    const known = purchases.get(canonicalKey);
+    const largest =
+      known && known.size > size ? known : { recipeId: recipe.id, size };
+    purchases.set(canonicalKey, {
+      ...largest,
+      canonicalKey,
+      recipeCount: (known?.recipeCount ?? 0) + 1,
+    });
   }
 
-  return [...sizesByKey]
-    .map(([canonicalKey, sizes]) => ({
-      canonicalKey,
-      recipeCount: sizes.length,
-      size: Math.max(...sizes),
-    }))
-    .sort((a, b) => b.recipeCount - a.recipeCount)[0];
+  return [...purchases.values()].sort(
+    (a, b) => b.recipeCount - a.recipeCount,
+  )[0];
 }

@@ -4,10 +4,18 @@ import {
   type UnitKind,
 } from '@lovage/content';
 import { isLess, kindOf, sizeOf } from '../amounts/quantity';
+import { finestStep } from '../amounts/round-amount';
 import type { Grocery } from './grocery';
 
-/** What the pantry holds of each ingredient, in grams, milliliters and pieces. */
-export type Stock = Map<string, Partial<Record<UnitKind, number>>>;
+/** In grams, milliliters or pieces. */
+interface Held {
+  size: number;
+  /** What rounding hides: 200 g shows as 7 oz, so holding 7 oz is enough. */
+  leeway: number;
+}
+
+/** What the pantry holds of each ingredient. */
+export type Stock = Map<string, Partial<Record<UnitKind, Held>>>;
 
 /** How much of each ingredient some cooking takes, in the kind of unit that recipes measure it in. */
 export type Needs = Map<string, number>;
@@ -20,7 +28,11 @@ export function stockOf(pantry: Grocery[]): Stock {
     if (item.canonicalKey === null || item.qty <= 0) continue;
 
     const held = stock.get(item.canonicalKey) ?? {};
-    held[kindOf(item)] = (held[kindOf(item)] ?? 0) + sizeOf(item);
+    const { unit } = item;
+    held[kindOf(item)] = {
+      size: (held[kindOf(item)]?.size ?? 0) + sizeOf(item),
+      leeway: sizeOf({ qty: finestStep(unit, item.canonicalKey) / 2, unit }),
+    };
     stock.set(item.canonicalKey, held);
   }
   return stock;
@@ -46,13 +58,11 @@ export function availabilityOf(
   needed: number,
   stock: Stock,
 ): Availability {
-  const held = stock.get(canonicalKey);
-  if (!held) return 'missing';
+  if (!stock.has(canonicalKey)) return 'missing';
 
   const { isStaple, measuredBy } = getIngredient(canonicalKey);
-  return !isStaple && isLess(held[measuredBy] ?? Infinity, needed)
-    ? 'low'
-    : 'enough';
+  const held = stock.get(canonicalKey)?.[measuredBy];
+  return isStaple || !held || covers(held, needed) ? 'enough' : 'low';
 }
 
 /** What is still needed after taking off what the pantry holds in the same kind of unit. */
@@ -60,8 +70,9 @@ export function subtractStock(needs: Needs, stock: Stock): Needs {
   const rest: Needs = new Map();
   for (const [canonicalKey, needed] of needs) {
     const held =
-      stock.get(canonicalKey)?.[getIngredient(canonicalKey).measuredBy] ?? 0;
-    if (isLess(held, needed)) rest.set(canonicalKey, needed - held);
+      stock.get(canonicalKey)?.[getIngredient(canonicalKey).measuredBy];
+    if (!held) rest.set(canonicalKey, needed);
+    else if (!covers(held, needed)) rest.set(canonicalKey, needed - held.size);
   }
   return rest;
 }
@@ -73,4 +84,8 @@ export function shortfallOf(needs: Needs, stock: Stock): Needs {
       availabilityOf(canonicalKey, needed, stock) !== 'enough',
   );
   return subtractStock(new Map(lacking), stock);
+}
+
+function covers({ size, leeway }: Held, needed: number): boolean {
+  return isLess(needed, size + leeway);
 }

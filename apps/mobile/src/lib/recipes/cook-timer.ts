@@ -1,9 +1,12 @@
+import type { MealTime } from '../plan/plan-slot';
 import type { Portion } from './portion';
 
 /** It holds times rather than a count, so it is right after the phone slept or the app was closed. */
 export interface CookTimer extends Portion {
   recipeId: string;
   step: number;
+  /** The planned meal that is being cooked. */
+  mealTime: MealTime | null;
   endsAt: number;
   pausedAt: number | null;
 }

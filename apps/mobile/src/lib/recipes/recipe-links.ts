@@ -1,4 +1,5 @@
 import type { MealTime } from '../plan/plan-slot';
+import type { CookTimer } from './cook-timer';
 import type { Portion } from './portion';
 
 /** With a meal time, the recipe opens as the meal planned then, or as a choice for it. */
@@ -14,6 +15,15 @@ export function cookLink(
 ): string {
   const link = `/cook/${recipeId}?servings=${servings}&proteinBoost_g=${proteinBoost_g}&step=${step}`;
   return mealTime ? `${link}&${mealTimeQuery(mealTime)}` : link;
+}
+
+export function timerLink(timer: CookTimer): string {
+  return cookLink(
+    timer.recipeId,
+    timer,
+    timer.step,
+    timer.mealTime ?? undefined,
+  );
 }
 
 export function chooseRecipeLink(mealTime: MealTime): string {

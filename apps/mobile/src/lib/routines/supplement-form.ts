@@ -6,8 +6,8 @@ import {
 } from '@lovage/shared';
 import * as z from 'zod/mini';
 import type { FieldRules, Range } from '../forms/field-rules';
+import { nameKey } from '../locale/name-key';
 import { toTypedNumber } from '../locale/typed-number';
-import { tidy } from '../search/spelling';
 import type { SupplementValues } from './supplement';
 import { everyDay, weekdaysRule } from './weekdays';
 
@@ -102,20 +102,26 @@ export function toTypedSupplement(
   };
 }
 
-/** Adds the scanned rows that the form doesn't name yet. Nothing that was typed is lost. */
+/** Scanned rows join the typed ones, and fill in an amount left empty. Nothing that was typed is lost. */
 export function withScanned(
   typed: TypedNutrient[],
   scanned: Nutrient[],
   language: Language,
 ): TypedNutrient[] {
   const kept = typed.filter(isFilledIn);
-  const names = new Set(kept.map(({ name }) => tidy(name)));
-  const added = scanned.filter(({ name }) => !names.has(tidy(name)));
+  const read = scanned.map((nutrient) => toTypedNutrient(nutrient, language));
+  const completed = kept.map((row) =>
+    row.amount + row.unit === '' ? (namesake(row, read) ?? row) : row,
+  );
 
-  return [
-    ...kept,
-    ...added.map((nutrient) => toTypedNutrient(nutrient, language)),
-  ];
+  return [...completed, ...read.filter((row) => !namesake(row, kept))];
+}
+
+function namesake(
+  { name }: TypedNutrient,
+  rows: TypedNutrient[],
+): TypedNutrient | undefined {
+  return rows.find((row) => nameKey(row.name) === nameKey(name));
 }
 
 function isFilledIn({ name, amount, unit }: TypedNutrient): boolean {

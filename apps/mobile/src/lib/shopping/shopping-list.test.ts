@@ -5,7 +5,7 @@ import {
   grocery,
   planned,
 } from '../../../test/support/kitchen';
-import { groceriesFor, groceriesForPlan } from './shopping-list';
+import { groceriesForPlan, groceryFor } from './shopping-list';
 
 function lines(key, slots, pantry = []) {
   return groceriesForPlan(slots, pantry)
@@ -29,7 +29,7 @@ it('sums before it rounds up, so 1.5 and 1.5 is 3', () => {
 });
 
 it('takes 3.0000000000000004 eggs for 3', () => {
-  expect(groceriesFor(new Map([['egg', 3.0000000000000004]]))[0].qty).toBe(3);
+  expect(groceryFor('egg', 3.0000000000000004).qty).toBe(3);
 });
 
 it('subtracts the pantry once for the whole week', () => {
@@ -41,6 +41,7 @@ it('subtracts the pantry once for the whole week', () => {
 it.each([
   [1, 'kg'],
   [2, 'lb'],
+  [14, 'oz'],
 ])('leaves off 400 g that %d %s covers', (qty, unit) => {
   expect(
     lines(

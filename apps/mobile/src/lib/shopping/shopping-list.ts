@@ -7,7 +7,7 @@ import {
 } from '@lovage/content';
 import { inUnit, isLess, kindOf, roundUp } from '../amounts/quantity';
 import type { Grocery } from '../pantry/grocery';
-import { needsOf, stockOf, subtractStock, type Needs } from '../pantry/stock';
+import { needsOf, stockOf, subtractStock } from '../pantry/stock';
 import type { PlanSlot } from '../plan/plan-slot';
 import { scaleRecipe } from '../recipes/scale';
 
@@ -16,6 +16,8 @@ export interface ShoppingItem extends Grocery {
   aisle: Aisle;
   checked: boolean;
   source: 'plan' | 'manual';
+  /** How much each recipe's "Add missing" asked for, in grams, milliliters or pieces. */
+  missingByRecipe: Record<string, number>;
 }
 
 type Slot = Omit<PlanSlot, 'id' | 'date' | 'meal'>;
@@ -27,18 +29,19 @@ export function groceriesForPlan(slots: Slot[], pantry: Grocery[]): Grocery[] {
     return recipe && !slot.takenFromPantry ? scaleRecipe(recipe, slot) : [];
   });
 
-  return groceriesFor(subtractStock(needsOf(rows), stockOf(pantry)));
+  const toBuy = subtractStock(needsOf(rows), stockOf(pantry));
+  return [...toBuy].map(([canonicalKey, size]) =>
+    groceryFor(canonicalKey, size),
+  );
 }
 
-export function groceriesFor(needs: Needs): Grocery[] {
-  return [...needs].map(([canonicalKey, size]) => {
-    const ingredient = getIngredient(canonicalKey);
-    return {
-      name: ingredient.text.en.name,
-      canonicalKey,
-      ...quantityToBuy(ingredient, size),
-    };
-  });
+export function groceryFor(canonicalKey: string, size: number): Grocery {
+  const ingredient = getIngredient(canonicalKey);
+  return {
+    name: ingredient.text.en.name,
+    canonicalKey,
+    ...quantityToBuy(ingredient, size),
+  };
 }
 
 /** What the pantry has of an item in a kind of unit that couldn't be subtracted. */

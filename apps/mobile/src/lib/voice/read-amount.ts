@@ -1,7 +1,7 @@
+import { glassMl } from '../logs/water';
 import { readNumber } from './read-number';
 import { numberRoles, type Role, type Word } from './word';
 
-const defaultMl = 250;
 const one: Word = { role: 'number', value: 1 };
 const sizeTies: Role[] = ['container', 'link', 'preposition', 'with'];
 
@@ -23,7 +23,7 @@ interface Portion {
 /** The milliliters that a sentence names, or null if any number in it is unexplained. */
 export function readAmount(words: Word[]): number | null {
   const measures = findMeasures(words);
-  if (measures.length === 0) return defaultMl;
+  if (measures.length === 0) return glassMl;
   const saysEach = words.some(({ role }) => role === 'each');
   let total = 0;
   for (const group of splitAtAnd(measures)) {

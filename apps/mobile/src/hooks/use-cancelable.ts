@@ -1,13 +1,13 @@
 import { useEffect, useRef } from 'react';
 
-interface Cancellable {
+interface Cancelable {
   /** Cancels the work before it, and gives the signal for the new work. */
   begin(): AbortSignal;
   cancel(): void;
 }
 
-/** One request at a time, cancelled when the screen closes. */
-export function useCancellable(): Cancellable {
+/** One request at a time, canceled when the screen closes. */
+export function useCancelable(): Cancelable {
   const controller = useRef<AbortController>(null);
   useEffect(() => () => controller.current?.abort(), []);
 

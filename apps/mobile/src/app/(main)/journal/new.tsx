@@ -1,0 +1,1 @@
+export { JournalEditorScreen as default } from '@/components/journal/journal-editor-screen';

@@ -1,0 +1,1 @@
+export { LabEditorScreen as default } from '@/components/labs/lab-editor-screen';

@@ -1,0 +1,1 @@
+export { PantryItemScreen as default } from '@/components/pantry/pantry-item-screen';

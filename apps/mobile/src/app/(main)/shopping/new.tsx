@@ -1,0 +1,1 @@
+export { ShoppingItemScreen as default } from '@/components/shopping/shopping-item-screen';
