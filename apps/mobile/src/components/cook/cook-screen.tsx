@@ -14,6 +14,7 @@ import { readPortion } from '@/lib/recipes/portion';
 import { timerLink } from '@/lib/recipes/recipe-links';
 import { IngredientRow } from '../recipe/ingredient-row';
 import { Button } from '../ui/button';
+import { ButtonPair } from '../ui/button-pair';
 import { GoneScreen } from '../ui/gone-screen';
 import { IconButton } from '../ui/icon-button';
 import { Note } from '../ui/note';
@@ -80,20 +81,15 @@ function Cooking({
         </StepHeader>
       }
       footer={
-        <View className="flex-row gap-2">
+        <ButtonPair>
           <Button
             variant="quiet"
             label={t('cook.previous')}
             isDisabled={step === 1}
-            className="flex-1"
             onPress={() => show(step - 1)}
           />
           {step < steps.length ? (
-            <Button
-              label={t('cook.next')}
-              className="flex-1"
-              onPress={() => show(step + 1)}
-            />
+            <Button label={t('cook.next')} onPress={() => show(step + 1)} />
           ) : (
             <FinishButton
               recipeId={recipe.id}
@@ -101,7 +97,7 @@ function Cooking({
               mealTime={mealTime}
             />
           )}
-        </View>
+        </ButtonPair>
       }
     >
       <ScrollBody key={step}>

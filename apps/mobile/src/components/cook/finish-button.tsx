@@ -32,7 +32,6 @@ export function FinishButton({
     <>
       <Button
         label={t('cook.finish')}
-        className="flex-1"
         onPress={deductions.length > 0 ? () => setIsOffering(true) : goBack}
       />
       {isOffering && (

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useJournalEntries, useTodaysEntry } from '@/hooks/journal/use-journal';
 import { Button } from '../ui/button';
+import { ButtonPair } from '../ui/button-pair';
 import { EmptyState } from '../ui/empty-state';
 import { List } from '../ui/list';
 import { Screen } from '../ui/screen';
@@ -22,19 +22,17 @@ export function JournalScreen(): ReactNode {
     <Screen
       title={t('journal.title')}
       footer={
-        <View className="flex-row flex-wrap gap-2">
+        <ButtonPair>
           <Button
             variant="quiet"
             label={t('journal.addDream')}
-            className="grow"
             onPress={() => router.navigate('/journal/new?kind=dream')}
           />
           <Button
             label={t('journal.writeToday')}
-            className="grow"
             onPress={() => router.navigate(todaysHref)}
           />
-        </View>
+        </ButtonPair>
       }
     >
       <List

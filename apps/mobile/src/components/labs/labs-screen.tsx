@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useLabResults } from '@/hooks/labs/use-lab-results';
 import { NoticeLine } from '../notice/notice-line';
 import { Button } from '../ui/button';
+import { ButtonPair } from '../ui/button-pair';
 import { List } from '../ui/list';
 import { Screen } from '../ui/screen';
 import { LabResultRow } from './lab-result-row';
@@ -18,21 +18,19 @@ export function LabsScreen(): ReactNode {
     <Screen
       title={t('labs.title')}
       footer={
-        <View className="flex-row flex-wrap gap-2">
+        <ButtonPair>
           {results.length > 0 && (
             <Button
               variant="quiet"
               label={t('labs.analyze')}
-              className="grow"
               onPress={() => router.navigate('/labs/report')}
             />
           )}
           <Button
             label={t('labs.add')}
-            className="grow"
             onPress={() => router.navigate('/labs/new')}
           />
-        </View>
+        </ButtonPair>
       }
     >
       <List

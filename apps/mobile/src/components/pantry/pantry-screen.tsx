@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { usePantry, usePantryActions } from '@/hooks/pantry/use-pantry';
 import { useAmountStyle } from '@/hooks/use-amount-style';
 import { stockText } from '@/i18n/kitchen-phrases';
@@ -11,6 +10,7 @@ import { useLanguage } from '@/i18n/use-language';
 import { groceryName, type PantryItem } from '@/lib/pantry/grocery';
 import { suggestIngredients } from '@/lib/pantry/suggest-ingredients';
 import { Button } from '../ui/button';
+import { ButtonPair } from '../ui/button-pair';
 import { EmptyState } from '../ui/empty-state';
 import { Row } from '../ui/row';
 import { Screen } from '../ui/screen';
@@ -40,19 +40,14 @@ export function PantryScreen(): ReactNode {
       title={t('pantry.title')}
       footer={
         !isTyping && (
-          <View className="flex-row gap-2">
+          <ButtonPair>
             <Button
               variant="quiet"
               label={t('scan.barcode.action')}
-              className="flex-1"
               onPress={() => router.navigate('/pantry/scan')}
             />
-            <Button
-              label={t('pantry.addItem')}
-              className="flex-1"
-              onPress={openForm}
-            />
-          </View>
+            <Button label={t('pantry.addItem')} onPress={openForm} />
+          </ButtonPair>
         )
       }
     >

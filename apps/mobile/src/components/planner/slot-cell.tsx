@@ -2,7 +2,7 @@ import { findRecipe } from '@lovage/content';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, useWindowDimensions } from 'react-native';
 import { mealTimeText, recipeTitle } from '@/i18n/kitchen-phrases';
 import { useLanguage } from '@/i18n/use-language';
 import type { MealTime } from '@/lib/plan/plan-slot';
@@ -30,6 +30,8 @@ export function SlotCell({
 }: SlotCellProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  // On a narrow phone a second line would split words.
+  const titleLines = useWindowDimensions().width < 360 ? 1 : 2;
   const when = mealTimeText(t, mealTime, language);
 
   if (!recipeId) {
@@ -57,7 +59,7 @@ export function SlotCell({
       {recipe && <RecipeGlyph recipe={recipe} size={24} />}
       <Text
         variant="caption"
-        numberOfLines={2}
+        numberOfLines={titleLines}
         maxFontSizeMultiplier={gridTextScale}
         className="text-center"
       >

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { usePlanActions } from '@/hooks/plan/use-plan';
 import { mealTimeText } from '@/i18n/kitchen-phrases';
 import { useLanguage } from '@/i18n/use-language';
@@ -10,6 +9,7 @@ import type { Portion } from '@/lib/recipes/portion';
 import { cookLink } from '@/lib/recipes/recipe-links';
 import { AddToPlanSheet } from '../planner/add-to-plan-sheet';
 import { Button } from '../ui/button';
+import { ButtonPair } from '../ui/button-pair';
 import { Text } from '../ui/text';
 
 interface RecipeActionsProps {
@@ -25,18 +25,18 @@ export function RecipeActions({
   const [isPlanning, setIsPlanning] = useState(false);
 
   return (
-    <View className="flex-row gap-2">
-      <Button
-        variant="quiet"
-        label={t('planner.addToPlan')}
-        className="flex-1"
-        onPress={() => setIsPlanning(true)}
-      />
-      <Button
-        label={t('recipe.cook')}
-        className="flex-1"
-        onPress={() => router.navigate(cookLink(recipeId, portion, 1))}
-      />
+    <>
+      <ButtonPair>
+        <Button
+          variant="quiet"
+          label={t('planner.addToPlan')}
+          onPress={() => setIsPlanning(true)}
+        />
+        <Button
+          label={t('recipe.cook')}
+          onPress={() => router.navigate(cookLink(recipeId, portion, 1))}
+        />
+      </ButtonPair>
       {isPlanning && (
         <AddToPlanSheet
           recipeId={recipeId}
@@ -44,7 +44,7 @@ export function RecipeActions({
           onClose={() => setIsPlanning(false)}
         />
       )}
-    </View>
+    </>
   );
 }
 

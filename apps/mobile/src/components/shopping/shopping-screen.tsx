@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
+import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,6 @@ import {
   useShoppingItems,
 } from '@/hooks/shopping/use-shopping';
 import { AisleList } from '../pantry/aisle-list';
-import { PantryButton } from '../pantry/pantry-button';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { IconButton } from '../ui/icon-button';
@@ -30,7 +30,13 @@ export function ShoppingScreen(): ReactNode {
   return (
     <Screen
       title={t('shopping.title')}
-      action={<PantryButton />}
+      action={
+        <IconButton
+          icon={Refrigerator}
+          label={t('pantry.title')}
+          onPress={() => router.navigate('/pantry')}
+        />
+      }
       footer={
         items.length === 0 ? (
           <Button label={t('pantry.addItem')} onPress={addItem} />

@@ -22,6 +22,7 @@ import {
 } from '@/store/workout';
 import { NoticeLine } from '../notice/notice-line';
 import { Button } from '../ui/button';
+import { ButtonPair } from '../ui/button-pair';
 import { IconButton } from '../ui/icon-button';
 import { rowClasses, RowText } from '../ui/row';
 import { ScreenFrame } from '../ui/screen-frame';
@@ -107,20 +108,18 @@ function Controls({ isPaused }: { isPaused: boolean }): ReactNode {
   const { t } = useTranslation();
 
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <ButtonPair>
       <Button
         icon={isPaused ? Play : Pause}
         label={t(isPaused ? 'workouts.resume' : 'workouts.pause')}
-        className="min-w-[55%] grow"
         onPress={isPaused ? resumeWorkout : pauseWorkout}
       />
       <Button
         variant="quiet"
         icon={SkipForward}
         label={t('workouts.skip')}
-        className="grow"
         onPress={skipWorkoutInterval}
       />
-    </View>
+    </ButtonPair>
   );
 }

@@ -19,7 +19,8 @@ export function stepsOf(
     const { rowIds = [], timerSec } = recipe.stepDetails[index] ?? {};
     return {
       number: index + 1,
-      text,
+      // A temperature stays on one line.
+      text: text.replaceAll(' °', '\u00a0°'),
       lines: rowIds.flatMap((id) => lines.filter((line) => line.id === id)),
       timerSec,
     };
