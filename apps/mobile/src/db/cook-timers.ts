@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, lt } from 'drizzle-orm';
 import type { CookTimer } from '@/lib/recipes/cook-timer';
 import type { Database } from './database';
 import { cookTimers } from './schema';
@@ -23,5 +23,15 @@ export function deleteCookTimer(
 ): void {
   db.delete(cookTimers)
     .where(and(eq(cookTimers.recipeId, recipeId), eq(cookTimers.step, step)))
+    .run();
+}
+
+export function deleteTimersBefore(
+  db: Database,
+  recipeId: string,
+  step: number,
+): void {
+  db.delete(cookTimers)
+    .where(and(eq(cookTimers.recipeId, recipeId), lt(cookTimers.step, step)))
     .run();
 }

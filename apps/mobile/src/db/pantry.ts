@@ -5,7 +5,7 @@ import type { Database } from './database';
 import { pantryItems } from './schema';
 
 /** The items that stocking touched, each with what it was before unless it is new. */
-type Stocking = { id: number; before: PantryItem | undefined }[];
+export type Stocking = { id: number; before: PantryItem | undefined }[];
 
 export function listPantry(db: Database): PantryItem[] {
   return db.select().from(pantryItems).all();

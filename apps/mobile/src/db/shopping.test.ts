@@ -91,6 +91,16 @@ describe('adding what is missing', () => {
     expect(eggs()).toMatchObject([{ qty: 4, source: 'manual' }]);
   });
 
+  it('is not bought again when the recipe is then planned', () => {
+    addMissing(db, frittata.id, new Map([['egg', 8]]));
+    buildFor(5);
+
+    expect(eggs()).toMatchObject([
+      { qty: 8, source: 'manual' },
+      { qty: 2, source: 'plan' },
+    ]);
+  });
+
   it('adds up what two recipes lack', () => {
     addMissing(db, 'menemen', new Map([['egg', 4]]));
     addMissing(db, 'oyakodon', new Map([['egg', 3]]));

@@ -3,6 +3,7 @@ import { isLess, sizeOf } from '@/lib/amounts/quantity';
 import { aisleOf } from '@/lib/pantry/by-aisle';
 import { combiningKey, type Grocery } from '@/lib/pantry/grocery';
 import {
+  alreadyListedFor,
   groceriesForPlan,
   groceryFor,
   type ShoppingItem,
@@ -10,7 +11,7 @@ import {
 import type { Needs } from '@/lib/pantry/stock';
 import { shiftDay, type Day } from '@/lib/time/days';
 import type { Database } from './database';
-import { listPantry, stockPantry } from './pantry';
+import { listPantry, stockPantry, type Stocking } from './pantry';
 import { listSlots } from './plan';
 import { shoppingItems } from './schema';
 
@@ -30,10 +31,11 @@ export function findManualItem(
 
 /** Replaces the plan's items and keeps manual ones. A tick survives unless the amount grew. */
 export function buildShoppingList(db: Database, monday: Day): void {
-  const wanted = groceriesForPlan(
-    listSlots(db, monday, shiftDay(monday, 6)),
-    listPantry(db),
-  );
+  const slots = listSlots(db, monday, shiftDay(monday, 6));
+  const wanted = groceriesForPlan(slots, [
+    ...alreadyListedFor(slots, itemsFrom(db, 'manual')),
+    ...listPantry(db),
+  ]);
   const leftOver = new Map(
     itemsFrom(db, 'plan').map((item) => [item.canonicalKey, item]),
   );
@@ -105,19 +107,24 @@ export function deleteShoppingItems(db: Database, items: ShoppingItem[]): void {
   db.delete(shoppingItems).where(inArray(shoppingItems.id, ids)).run();
 }
 
-export function restoreShoppingItem(db: Database, item: ShoppingItem): void {
-  db.insert(shoppingItems).values(item).run();
+export function restoreShoppingItems(
+  db: Database,
+  items: ShoppingItem[],
+): void {
+  if (items.length > 0) db.insert(shoppingItems).values(items).run();
 }
 
-/** Moves the rows that it deletes, so a second tap finds nothing to move. Returns their number. */
-export function moveCheckedToPantry(db: Database): number {
-  const checked = db
+/** Moves the rows that it deletes, so a second tap finds nothing to move. */
+export function moveCheckedToPantry(db: Database): {
+  moved: ShoppingItem[];
+  stocking: Stocking;
+} {
+  const moved = db
     .delete(shoppingItems)
     .where(eq(shoppingItems.checked, true))
     .returning()
     .all();
-  stockPantry(db, ...checked);
-  return checked.length;
+  return { moved, stocking: stockPantry(db, ...moved) };
 }
 
 function itemsFrom(db: Database, source: Source): ShoppingItem[] {

@@ -1,14 +1,24 @@
-import { findRecipe, localize, type Language } from '@lovage/content';
+import {
+  findRecipe,
+  firstPhaseOf,
+  localize,
+  units,
+  type Language,
+  type Phase,
+  type Recipe,
+  type Unit,
+} from '@lovage/content';
 import type { TFunction } from 'i18next';
 import { fractionText, type AmountStyle } from '@/lib/amounts/amount-text';
 import { grammaticalCount } from '@/lib/amounts/grammar';
 import { formatsFor } from '@/lib/locale/formats';
-import type { Grocery } from '@/lib/pantry/grocery';
+import { ingredientOf, type Grocery } from '@/lib/pantry/grocery';
 import { heldText } from '@/lib/pantry/grocery-text';
 import type { PantryMatch } from '@/lib/pantry/match';
 import type { MealTime } from '@/lib/plan/plan-slot';
 import type { Portion } from '@/lib/recipes/portion';
 import { ingredientName } from '@/lib/recipes/recipe-facts';
+import { shiftDay, type Day } from '@/lib/time/days';
 import { listText } from './phrases';
 
 const mostNamed = 3;
@@ -79,7 +89,7 @@ export function portionText(
     : text;
 }
 
-/** "500 g". A bare count could be bulbs or cloves, so it names its pieces: "10 garlic cloves". */
+/** "500 g" or "6". Where a bare count could be bulbs or cloves, it names its pieces: "10 garlic cloves". */
 export function stockText(
   t: TFunction,
   grocery: Grocery,
@@ -87,8 +97,42 @@ export function stockText(
 ): string {
   if (grocery.qty === 0) return t('pantry.usedUp');
 
-  const text = heldText(grocery, style);
-  return grocery.unit === 'piece' && grocery.canonicalKey
-    ? text.phrase
-    : text.amount;
+  const { amount, phrase } = heldText(grocery, style);
+  const ingredient = ingredientOf(grocery);
+  if (!ingredient || grocery.unit !== 'piece') return amount;
+
+  const { name, forms } = localize(ingredient.text, style.language);
+  return !forms || Object.values(forms).includes(name) ? amount : phrase;
+}
+
+/** How a unit may be typed: as the form names it, or by its symbol. */
+export function unitWords(t: TFunction): [string, Unit][] {
+  return units.flatMap((unit): [string, Unit][] => [
+    [t(`amounts.units.${unit}`), unit],
+    [unit, unit],
+    [`${unit}s`, unit],
+  ]);
+}
+
+/** "From phase 2", for a recipe beyond the user's phase. */
+export function laterPhaseText(
+  t: TFunction,
+  recipe: Recipe | undefined,
+  phase: Phase,
+): string | null {
+  return recipe && !recipe.phases.includes(phase)
+    ? t('recipes.fromPhase', { phase: firstPhaseOf(recipe) })
+    : null;
+}
+
+export function weekText(
+  t: TFunction,
+  monday: Day,
+  language: Language,
+): string {
+  const { day } = formatsFor(language);
+  return t('planner.week', {
+    first: day(monday, 'short'),
+    last: day(shiftDay(monday, 6), 'short'),
+  });
 }

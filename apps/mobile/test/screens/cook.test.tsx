@@ -81,6 +81,14 @@ describe('a timer', () => {
     },
   );
 
+  it('stops when the recipe is finished', async () => {
+    const { notifications } = await startSixMinuteTimer();
+    await tap('Next', 3);
+    await tap('Finish');
+
+    expect(notifications.pending).toEqual([]);
+  });
+
   it('opens its step from its notification', async () => {
     const { notifications } = await startSixMinuteTimer();
     await tap('Close');

@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { listPantry, stockPantry } from '@/db/pantry';
 import { listShopping } from '@/db/shopping';
 import { frittata, groceriesOf, grocery } from '../support/kitchen';
@@ -32,6 +32,22 @@ describe('stocking', () => {
     expect(control(row)).toBeVisible();
   });
 
+  it('adds a typed amount on Enter', async () => {
+    const { db } = await launch('/pantry');
+    await type('Type an ingredient', '2 lb ground beef');
+    fireEvent(screen.getByLabelText('Type an ingredient'), 'submitEditing');
+
+    expect(listPantry(db)).toMatchObject([
+      { canonicalKey: 'ground-beef', qty: 2, unit: 'lb' },
+    ]);
+  });
+
+  it('names the pieces where a count alone is unclear', async () => {
+    await launch('/pantry', holding(grocery('garlic', 10)));
+
+    expect(control('Garlic, 10 garlic cloves')).toBeVisible();
+  });
+
   it('undoes a pack that was added to an item', async () => {
     const { db } = await launch(
       '/pantry',
@@ -49,7 +65,7 @@ describe('the form', () => {
   it('links a regional name and reads a decimal comma', async () => {
     const { db } = await launch('/pantry/new');
     await type('Name', ' Courgettes ');
-    await type('Quantity', '1,5');
+    await type(/^Quantity/, '1,5');
     await tap('Save');
 
     expect(listPantry(db)).toMatchObject([
@@ -86,17 +102,17 @@ describe('the form', () => {
     ['12abc', 'Enter a number only, without letters or a unit.'],
   ])('refuses "%s" eggs and keeps the text', async (quantity, message) => {
     await launch('/pantry/new?name=eggs');
-    await type('Quantity', quantity);
+    await type(/^Quantity/, quantity);
     await tap('Save');
 
     expect(screen.getByText(message)).toBeVisible();
-    expect(screen.getByLabelText('Quantity')).toHaveDisplayValue(quantity);
+    expect(screen.getByLabelText(/^Quantity/)).toHaveDisplayValue(quantity);
   });
 
   it('edits a quantity', async () => {
     await launch('/pantry', holding(grocery('egg', 6)));
-    await tap('Eggs, 6 eggs');
-    await type('Quantity', '0');
+    await tap('Eggs, 6');
+    await type(/^Quantity/, '0');
     await tap('Save');
 
     expect(control('Eggs, None left')).toBeVisible();

@@ -1,5 +1,5 @@
 import { screen } from 'expo-router/testing-library';
-import { stockPantry } from '@/db/pantry';
+import { listPantry, stockPantry } from '@/db/pantry';
 import { fillSlot, findSlot } from '@/db/plan';
 import { addManualItem } from '@/db/shopping';
 import { bundled, frittata, grocery, planned } from '../support/kitchen';
@@ -82,6 +82,15 @@ describe('a planned meal', () => {
     expect(screen.getByLabelText(/^140 g chicken breast/)).toBeVisible();
   });
 
+  it.each([
+    ['Lunch · Cooked', { takenFromPantry: true }],
+    ['Lunch · From phase 4', { recipeId: 'oyakodon' }],
+  ])('shows on Today as "%s"', async (detail, changes) => {
+    await launch('/', having({ ...lunch, ...changes }));
+
+    expect(screen.getByText(detail)).toBeVisible();
+  });
+
   it('keeps a change of servings', async () => {
     const db = await choose('Cook or change servings');
     await tap('More servings');
@@ -132,13 +141,14 @@ describe('a planned recipe that this release no longer has', () => {
 
 describe('the shopping list', () => {
   async function buildWith(held, ...slots) {
-    await launch('/planner', {
+    const { db } = await launch('/planner', {
       given(phone) {
         stockPantry(phone.db, held);
         having(...slots).given(phone);
       },
     });
     await tap('Build shopping list');
+    return db;
   }
 
   it('acceptance 4: shows 3 eggs for two recipes of 2 with 1 in the pantry', async () => {
@@ -158,6 +168,29 @@ describe('the shopping list', () => {
     await tap('Pantry');
 
     expect(control('Spinach, 75 g')).toBeVisible();
+  });
+
+  it('undoes a move to the pantry', async () => {
+    const db = await buildWith(grocery('egg', 1), lunch);
+    for (const label of ['5 eggs', 'Move checked to pantry', 'Undo'])
+      await tap(label);
+
+    expect(listPantry(db)).toMatchObject([{ qty: 1 }]);
+    expect(control('5 eggs')).toBeChecked();
+  });
+
+  it('undoes building another week, ticks included', async () => {
+    await buildWith(grocery('egg', 1), lunch);
+    for (const label of [
+      '5 eggs',
+      'Back',
+      'Next week',
+      'Build shopping list',
+      'Undo',
+    ])
+      await tap(label);
+
+    expect(control('5 eggs')).toBeChecked();
   });
 
   it('groups by aisle', async () => {
@@ -191,7 +224,7 @@ describe('the shopping list', () => {
     await launch('/shopping');
     await tap('Add item');
     await type('Name', 'Baking paper');
-    await type('Quantity', '1');
+    await type(/^Quantity/, '1');
     await tap('Save');
 
     expect(control('1 Baking paper')).not.toBeChecked();
@@ -202,7 +235,7 @@ describe('the shopping list', () => {
       given: ({ db }) => addManualItem(db, grocery('lemon', 2)),
     });
     await tap('Edit lemons');
-    await type('Quantity', '5');
+    await type(/^Quantity/, '5');
     await tap('Save');
 
     expect(control('5 lemons')).toBeVisible();

@@ -91,11 +91,7 @@ function Cooking({
           {step < steps.length ? (
             <Button label={t('cook.next')} onPress={() => show(step + 1)} />
           ) : (
-            <FinishButton
-              recipeId={recipe.id}
-              needs={needs}
-              mealTime={mealTime}
-            />
+            <FinishButton recipe={recipe} needs={needs} mealTime={mealTime} />
           )}
         </ButtonPair>
       }

@@ -1,16 +1,15 @@
-import type { Ingredient } from '@lovage/content';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSettings } from '@/hooks/use-settings';
 import { useValidatedForm } from '@/hooks/use-validated-form';
-import { packOf, type Grocery } from '@/lib/pantry/grocery';
+import type { Grocery } from '@/lib/pantry/grocery';
 import {
   grocerySchema,
   toTypedGrocery,
   unitsBySystem,
-  usualUnit,
+  usualAmount,
   type TypedGrocery,
 } from '@/lib/pantry/grocery-form';
 import { ChoiceField } from '../forms/choice-field';
@@ -46,8 +45,7 @@ export function GroceryEditor<Item extends Grocery>({
     ? toTypedGrocery(item, lang)
     : {
         name: '',
-        qty: '',
-        unit: usualUnit(draft?.name ?? '', units, lang),
+        ...usualAmount(draft?.name ?? '', units, lang),
         ...draft,
       };
   const form = useValidatedForm(
@@ -55,24 +53,23 @@ export function GroceryEditor<Item extends Grocery>({
     initial,
   );
   const { control } = form;
-  const name = useWatch({ control, name: 'name' });
+  const [name, unit] = useWatch({ control, name: ['name', 'unit'] });
   const offeredUnits = [...new Set([...unitsBySystem[units], initial.unit])];
 
-  /** Until there is a quantity, the unit follows the name. */
+  /** A new item's amount follows its name, until the user sets another. */
   function rename(text: string): void {
+    const before = usualAmount(name, units, lang);
+    const isAmountSet =
+      item || form.getValues('qty') !== before.qty || unit !== before.unit;
     form.setValue('name', text, {
       shouldDirty: true,
       shouldValidate: text !== '',
     });
-    if (form.getValues('qty') === '')
-      form.setValue('unit', usualUnit(text, units, lang));
-  }
+    if (isAmountSet) return;
 
-  function choose(ingredient: Ingredient): void {
-    const pack = toTypedGrocery(packOf(ingredient, units, lang), lang);
-    rename(pack.name);
-    if (form.getValues('qty') === '')
-      form.setValue('qty', pack.qty, { shouldValidate: true });
+    const usual = usualAmount(text, units, lang);
+    form.setValue('qty', usual.qty);
+    form.setValue('unit', usual.unit);
   }
 
   return (
@@ -92,12 +89,12 @@ export function GroceryEditor<Item extends Grocery>({
           autoFocus={initial.name === ''}
           onChangeText={rename}
         />
-        <NameMatch name={name} onChoose={choose} />
+        <NameMatch name={name} onChoose={rename} />
       </View>
       <TextField
         control={control}
         name="qty"
-        label={t('pantry.form.quantity')}
+        label={`${t('pantry.form.quantity')} (${t(`amounts.units.${unit}`)})`}
         inputMode="decimal"
         selectTextOnFocus
       />

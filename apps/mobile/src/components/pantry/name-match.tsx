@@ -1,4 +1,3 @@
-import type { Ingredient } from '@lovage/content';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,7 +11,7 @@ import { LiveText } from '../ui/live-text';
 
 interface NameMatchProps {
   name: string;
-  onChoose(ingredient: Ingredient): void;
+  onChoose(name: string): void;
 }
 
 /** Says which ingredient a typed name stands for, or offers the ones it might. */
@@ -44,7 +43,7 @@ export function NameMatch({ name, onChoose }: NameMatchProps): ReactNode {
           <Chip
             key={ingredient.canonicalKey}
             label={shelfName(ingredient, language)}
-            onPress={() => onChoose(ingredient)}
+            onPress={() => onChoose(shelfName(ingredient, language))}
           />
         ))}
       </View>

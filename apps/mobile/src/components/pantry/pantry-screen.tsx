@@ -1,14 +1,12 @@
-import type { Ingredient } from '@lovage/content';
 import { router } from 'expo-router';
 import Refrigerator from 'lucide-react-native/icons/refrigerator';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePantry, usePantryActions } from '@/hooks/pantry/use-pantry';
+import { useQuickAdd } from '@/hooks/pantry/use-quick-add';
 import { useAmountStyle } from '@/hooks/use-amount-style';
 import { stockText } from '@/i18n/kitchen-phrases';
-import { useLanguage } from '@/i18n/use-language';
 import { groceryName, type PantryItem } from '@/lib/pantry/grocery';
-import { suggestIngredients } from '@/lib/pantry/suggest-ingredients';
 import { Button } from '../ui/button';
 import { ButtonPair } from '../ui/button-pair';
 import { EmptyState } from '../ui/empty-state';
@@ -21,19 +19,9 @@ import { QuickAddList } from './quick-add-list';
 export function PantryScreen(): ReactNode {
   const { t } = useTranslation();
   const pantry = usePantry();
-  const { addPack, addBasics } = usePantryActions();
-  const [typed, setTyped] = useState('');
-  const suggestions = suggestIngredients(typed, useLanguage());
+  const { addBasics } = usePantryActions();
+  const { typed, offers, type, accept, openForm, submit } = useQuickAdd();
   const isTyping = typed.trim() !== '';
-
-  function add(ingredient: Ingredient): void {
-    if (addPack(ingredient)) setTyped('');
-  }
-
-  function openForm(): void {
-    router.navigate({ pathname: '/pantry/new', params: { name: typed } });
-    setTyped('');
-  }
 
   return (
     <Screen
@@ -55,14 +43,12 @@ export function PantryScreen(): ReactNode {
         label={t('pantry.quickAdd')}
         value={typed}
         enterKeyHint="done"
-        onChangeText={setTyped}
+        submitBehavior={isTyping ? 'submit' : 'blurAndSubmit'}
+        onChangeText={type}
+        onSubmitEditing={submit}
       />
       {isTyping ? (
-        <QuickAddList
-          suggestions={suggestions}
-          onAdd={add}
-          onOpenForm={openForm}
-        />
+        <QuickAddList offers={offers} onAdd={accept} onOpenForm={openForm} />
       ) : (
         <AisleList
           items={pantry}

@@ -1,25 +1,24 @@
-import type { Ingredient } from '@lovage/content';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useAmountStyle } from '@/hooks/use-amount-style';
 import { stockText } from '@/i18n/kitchen-phrases';
-import { packOf } from '@/lib/pantry/grocery';
+import type { Grocery } from '@/lib/pantry/grocery';
 import { Icon } from '../ui/icon';
 import { Row, rowClasses, RowText } from '../ui/row';
 import { ScrollBody } from '../ui/scroll-body';
 import { Text } from '../ui/text';
 
 interface QuickAddListProps {
-  suggestions: Ingredient[];
-  onAdd(ingredient: Ingredient): void;
+  offers: Grocery[];
+  onAdd(offer: Grocery): void;
   onOpenForm(): void;
 }
 
-/** Suggestions for what is being typed. One tap stocks a usual pack. */
+/** Suggestions for what is being typed. One tap stocks the amount shown. */
 export function QuickAddList({
-  suggestions,
+  offers,
   onAdd,
   onOpenForm,
 }: QuickAddListProps): ReactNode {
@@ -29,18 +28,17 @@ export function QuickAddList({
   return (
     <ScrollBody>
       <View className="pt-2">
-        {suggestions.map((ingredient) => {
-          const pack = packOf(ingredient, style.system, style.language);
-          const amount = stockText(t, pack, style);
+        {offers.map((offer) => {
+          const amount = stockText(t, offer, style);
           return (
             <Pressable
-              key={ingredient.canonicalKey}
+              key={offer.canonicalKey}
               role="button"
-              aria-label={t('pantry.addPack', { name: pack.name, amount })}
-              onPress={() => onAdd(ingredient)}
+              aria-label={t('pantry.addPack', { name: offer.name, amount })}
+              onPress={() => onAdd(offer)}
               className={`${rowClasses} active:opacity-60`}
             >
-              <RowText title={pack.name} />
+              <RowText title={offer.name} />
               <Text variant="small" tone="muted">
                 {amount}
               </Text>

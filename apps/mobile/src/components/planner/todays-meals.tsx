@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useSlots } from '@/hooks/plan/use-plan';
 import { useCookTimers } from '@/hooks/recipes/use-cook-timers';
 import { useToday } from '@/hooks/use-clock';
-import { recipeTitle } from '@/i18n/kitchen-phrases';
-import { useLanguage } from '@/i18n/use-language';
+import { useSettings } from '@/hooks/use-settings';
+import { laterPhaseText, recipeTitle } from '@/i18n/kitchen-phrases';
 import type { PlanSlot } from '@/lib/plan/plan-slot';
 import { timerLink, recipeLink } from '@/lib/recipes/recipe-links';
 import { TimerRow } from '../cook/timer-row';
@@ -43,13 +43,19 @@ export function TodaysMeals(): ReactNode {
 
 function MealRow({ slot }: { slot: PlanSlot }): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const { lang, phase } = useSettings();
   const recipe = findRecipe(slot.recipeId);
+  const facts = [
+    t(`common.meals.${slot.meal}`),
+    slot.takenFromPantry
+      ? t('planner.cooked')
+      : laterPhaseText(t, recipe, phase),
+  ];
 
   return (
     <Row
-      title={recipeTitle(t, slot.recipeId, language)}
-      detail={t(`common.meals.${slot.meal}`)}
+      title={recipeTitle(t, slot.recipeId, lang)}
+      detail={facts.filter(Boolean).join(' · ')}
       leading={recipe && <RecipePicture recipe={recipe} size={44} />}
       onPress={() =>
         router.navigate(recipe ? recipeLink(recipe.id, slot) : '/planner')

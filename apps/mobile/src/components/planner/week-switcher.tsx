@@ -4,18 +4,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import type { ShownWeek } from '@/hooks/plan/use-shown-week';
-import { useFormats } from '@/i18n/use-language';
+import { weekText } from '@/i18n/kitchen-phrases';
+import { useLanguage } from '@/i18n/use-language';
 import { shiftDay } from '@/lib/time/days';
 import { IconButton } from '../ui/icon-button';
 import { Text } from '../ui/text';
 
 export function WeekSwitcher({ monday, show }: ShownWeek): ReactNode {
   const { t } = useTranslation();
-  const formats = useFormats();
-  const week = t('planner.week', {
-    first: formats.day(monday, 'short'),
-    last: formats.day(shiftDay(monday, 6), 'short'),
-  });
+  const week = weekText(t, monday, useLanguage());
 
   return (
     <View className="max-w-full flex-row items-center justify-between rounded-full bg-fill">

@@ -1,11 +1,11 @@
-import { firstPhaseOf, localize, type Recipe } from '@lovage/content';
+import { localize, type Recipe } from '@lovage/content';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useSettings } from '@/hooks/use-settings';
 import { durationText } from '@/i18n/phrases';
-import { matchText } from '@/i18n/kitchen-phrases';
+import { laterPhaseText, matchText } from '@/i18n/kitchen-phrases';
 import { useFormats } from '@/i18n/use-language';
 import type { PantryMatch } from '@/lib/pantry/match';
 import { ProgressRail } from '../ui/progress-rail';
@@ -32,9 +32,8 @@ export const RecipeRow = memo(function RecipeRow({
   const facts = [
     durationText(t, recipe.totalMinutes),
     t('recipes.protein', { grams: recipe.proteinPerServing_g }),
-  ];
-  if (!recipe.phases.includes(phase))
-    facts.push(t('recipes.fromPhase', { phase: firstPhaseOf(recipe) }));
+    laterPhaseText(t, recipe, phase),
+  ].filter(Boolean);
   const percent = match && formats.percent(match.share);
   const lacking = match && matchText(t, match, lang);
 

@@ -1,4 +1,4 @@
-import { getIngredient, type Ingredient } from '@lovage/content';
+import { getIngredient } from '@lovage/content';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -42,7 +42,6 @@ export function useEditedPantryItem(): Edited<PantryItem> {
 
 interface PantryActions {
   add(grocery: Stocked): boolean;
-  addPack(ingredient: Ingredient): boolean;
   addBasics(): boolean;
   edit(item: PantryItem, grocery: Grocery): boolean;
   remove(item: PantryItem): boolean;
@@ -69,7 +68,6 @@ export function usePantryActions(): PantryActions {
 
   return {
     add,
-    addPack: (ingredient) => add(packOf(ingredient, system, language)),
     addBasics: () =>
       write((db) =>
         stockPantry(

@@ -1,5 +1,7 @@
+import type { Recipe } from '@lovage/content';
 import {
   deleteCookTimer,
+  deleteTimersBefore,
   listCookTimers,
   saveCookTimer,
 } from '@/db/cook-timers';
@@ -55,4 +57,11 @@ export function useStepTimer(
       if (timer) write((db) => deleteCookTimer(db, timer));
     },
   };
+}
+
+/** Stops the timers of a finished recipe. The last step's runs on, since that step may be a wait. */
+export function useStopEarlierTimers(): (recipe: Recipe) => void {
+  const write = useWrite();
+  return ({ id, stepDetails }) =>
+    write((db) => deleteTimersBefore(db, id, stepDetails.length));
 }

@@ -6,7 +6,12 @@ import {
   type IngredientLine,
 } from '@/lib/recipes/ingredient-lines';
 import type { Portion } from '@/lib/recipes/portion';
-import { panAdvice, scaleRecipe, type PanAdvice } from '@/lib/recipes/scale';
+import {
+  mergeRows,
+  panAdvice,
+  scaleRecipe,
+  type PanAdvice,
+} from '@/lib/recipes/scale';
 import { stepsOf, type Step } from '@/lib/recipes/steps';
 import { useAmountStyle } from '../use-amount-style';
 
@@ -25,10 +30,9 @@ export function useScaledRecipe(
 
   return useMemo(() => {
     const rows = scaleRecipe(recipe, { servings, proteinBoost_g });
-    const lines = ingredientLines(rows, style);
     return {
-      lines,
-      steps: stepsOf(recipe, lines, style.language),
+      lines: ingredientLines(mergeRows(rows), style),
+      steps: stepsOf(recipe, rows, style),
       needs: needsOf(rows),
       advice: panAdvice(recipe, rows),
     };

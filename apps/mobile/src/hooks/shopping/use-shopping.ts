@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { undoStocking } from '@/db/pantry';
 import {
   addManualItem,
   addMissing,
@@ -9,8 +10,9 @@ import {
   findManualItem,
   listShopping,
   moveCheckedToPantry,
-  restoreShoppingItem,
+  restoreShoppingItems,
 } from '@/db/shopping';
+import { weekText } from '@/i18n/kitchen-phrases';
 import { useLanguage } from '@/i18n/use-language';
 import { groceryName, type Grocery } from '@/lib/pantry/grocery';
 import type { Needs } from '@/lib/pantry/stock';
@@ -19,6 +21,7 @@ import type { Day } from '@/lib/time/days';
 import { showToast } from '@/store/toast';
 import { useEditedRecord, type Edited } from '../use-edited-record';
 import { useLiveQuery } from '../use-live-query';
+import { useStorage } from '../use-storage';
 import { useWrite } from '../use-write';
 
 export function useShoppingItems(): ShoppingItem[] {
@@ -42,10 +45,41 @@ interface ShoppingActions {
 export function useShoppingActions(): ShoppingActions {
   const { t } = useTranslation();
   const language = useLanguage();
+  const storage = useStorage();
   const write = useWrite();
 
+  function build(monday: Day): boolean {
+    const before = listShopping(storage.db);
+    const undo = (): boolean =>
+      write((db) => {
+        deleteShoppingItems(db, listShopping(db).filter(isFromPlan));
+        restoreShoppingItems(db, before.filter(isFromPlan));
+      });
+
+    return write(
+      (db) => buildShoppingList(db, monday),
+      () =>
+        showToast(
+          t('shopping.built', { week: weekText(t, monday, language) }),
+          undo,
+        ),
+    );
+  }
+
+  function moveChecked(): boolean {
+    return write(moveCheckedToPantry, ({ moved, stocking }) => {
+      if (moved.length === 0) return;
+      showToast(t('shopping.moved', { count: moved.length }), () =>
+        write((db) => {
+          undoStocking(db, stocking);
+          restoreShoppingItems(db, moved);
+        }),
+      );
+    });
+  }
+
   return {
-    build: (monday) => write((db) => buildShoppingList(db, monday)),
+    build,
     add: (grocery) => write((db) => addManualItem(db, grocery)),
     addMissing: (recipeId, shortfall) =>
       write(
@@ -59,13 +93,14 @@ export function useShoppingActions(): ShoppingActions {
         () =>
           showToast(
             t('pantry.deleted', { name: groceryName(item, language) }),
-            () => write((db) => restoreShoppingItem(db, item)),
+            () => write((db) => restoreShoppingItems(db, [item])),
           ),
       ),
     check: (id, checked) => write((db) => checkShoppingItem(db, id, checked)),
-    moveChecked: () =>
-      write(moveCheckedToPantry, (count) => {
-        if (count > 0) showToast(t('shopping.moved', { count }));
-      }),
+    moveChecked,
   };
+}
+
+function isFromPlan(item: ShoppingItem): boolean {
+  return item.source === 'plan';
 }

@@ -7,9 +7,11 @@ import {
 } from '@lovage/content';
 import { cached } from '../cached';
 
-const pluralRulesFor = cached(
-  (language: Language) => new Intl.PluralRules(language),
-);
+/** The polyfill is slow, and the same few counts come up again and again. */
+const pluralFormsFor = cached((language: Language) => {
+  const rules = new Intl.PluralRules(language);
+  return cached((qty: number) => rules.select(grammaticalCount(qty, language)));
+});
 
 /** The number that picks the plural form. Plural rules alone would say "½ onions". */
 export function grammaticalCount(qty: number, language: Language): number {
@@ -25,8 +27,5 @@ export function countedName(
   const { name, forms } = localize(ingredient.text, language);
   if (!forms || count === null) return name;
 
-  return (
-    forms[pluralRulesFor(language).select(grammaticalCount(count, language))] ??
-    forms.other
-  );
+  return forms[pluralFormsFor(language)(count)] ?? forms.other;
 }

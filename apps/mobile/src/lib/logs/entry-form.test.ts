@@ -32,6 +32,7 @@ it.each([
   ['glucose', '600', 600],
   ['sleep', '0', 0],
   ['sleep', '7,5', 7.5],
+  ['sleep', '7:30', 7.5],
   ['sleep', '16', 16],
   ['symptom', '0', 0],
 ])('accepts for %s "%s"', (type, value, clean) => {

@@ -44,7 +44,10 @@ export function entrySchema(
     },
     glucose: { value: rules.number(glucoseScales[glucoseUnit].range) },
     sleep: {
-      value: rules.number(sleepRange),
+      value: z.pipe(
+        z.transform(withMinutesAsFraction),
+        rules.number(sleepRange),
+      ),
       quality: rules.number(qualityRange),
     },
     water: { value: rules.number(waterRange) },
@@ -123,4 +126,9 @@ function valueToStore(
   return entry.type === 'glucose' && shown !== null
     ? toStoredGlucose(shown, glucoseUnit)
     : shown;
+}
+
+/** "7:30" hours is "7 30/60". */
+function withMinutesAsFraction(hours: string): string {
+  return hours.replace(/[:：h]([0-5]\d)\s*$/, ' $1/60');
 }

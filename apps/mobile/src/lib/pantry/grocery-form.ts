@@ -16,7 +16,7 @@ export interface TypedGrocery {
 const longestGroceryName = 80;
 
 /** Around 100 kg or liters, past which a figure is a slip of the finger. */
-const mostByUnit: Record<Unit, number> = {
+export const mostByUnit: Record<Unit, number> = {
   g: 100_000,
   kg: 100,
   oz: 3500,
@@ -90,14 +90,17 @@ export function draftOf(
     : { name, barcode };
 }
 
-/** The unit that something of this name is usually bought in. */
-export function usualUnit(
+/** What one usually buys of something with this name. */
+export function usualAmount(
   name: string,
   system: UnitSystem,
   language: Language,
-): Unit {
+): Omit<TypedGrocery, 'name'> {
   const ingredient = ingredientOf({ canonicalKey: linkedKey(name, language) });
-  return ingredient ? packOf(ingredient, system, language).unit : 'piece';
+  if (!ingredient) return { qty: '1', unit: 'piece' };
+
+  const { qty, unit } = packOf(ingredient, system, language);
+  return { qty: toTypedNumber(qty, language), unit };
 }
 
 export function toTypedGrocery(

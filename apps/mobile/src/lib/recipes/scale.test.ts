@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { bundled, frittata, styleOf } from '../../../test/support/kitchen';
 import { ingredientLines } from './ingredient-lines';
 import {
+  mergeRows,
   nutritionPerServing,
   panAdvice,
   proteinGain,
@@ -28,6 +29,19 @@ describe('scaling', () => {
     expect(
       lineOf('chicken-breast', { servings: 2, proteinBoost_g: 0 }).amount,
     ).toBe('100 g');
+  });
+
+  it('adds up an ingredient that two steps use', () => {
+    const oil = (qty, unit) => ({
+      canonicalKey: 'olive-oil',
+      qty,
+      qtyBeforeBoost: qty,
+      unit,
+    });
+
+    expect(
+      ingredientLines(mergeRows([oil(1, 'tbsp'), oil(1.5, 'tsp')]), styleOf()),
+    ).toMatchObject([{ amount: '1½ tbsp' }]);
   });
 
   it.each(languages)('never shows 0 or NaN in %s', (language) => {

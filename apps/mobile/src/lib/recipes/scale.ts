@@ -5,7 +5,7 @@ import {
   type Recipe,
   type RecipeIngredient,
 } from '@lovage/content';
-import { isLess, sizeOf } from '../amounts/quantity';
+import { convert, isLess, sizeOf } from '../amounts/quantity';
 import type { Portion } from './portion';
 
 export interface ScaledRow extends Pick<
@@ -39,6 +39,25 @@ export function scaleRecipe(
       qtyBeforeBoost: qty * scale,
     }),
   );
+}
+
+/** One row an ingredient, for the list above the steps. */
+export function mergeRows(rows: ScaledRow[]): ScaledRow[] {
+  const merged = new Map<string, ScaledRow>();
+  for (const row of rows) {
+    const total = merged.get(row.canonicalKey) ?? {
+      ...row,
+      qty: 0,
+      qtyBeforeBoost: 0,
+    };
+    total.qty += convert(row, total.unit);
+    total.qtyBeforeBoost += convert(
+      { qty: row.qtyBeforeBoost, unit: row.unit },
+      total.unit,
+    );
+    merged.set(row.canonicalKey, total);
+  }
+  return [...merged.values()];
 }
 
 export function nutritionPerServing(

@@ -1,5 +1,7 @@
-import { localize, type Language, type Recipe } from '@lovage/content';
-import type { IngredientLine } from './ingredient-lines';
+import { localize, type Recipe } from '@lovage/content';
+import type { AmountStyle } from '../amounts/amount-text';
+import { ingredientLines, type IngredientLine } from './ingredient-lines';
+import type { ScaledRow } from './scale';
 
 export interface Step {
   /** From 1. */
@@ -12,10 +14,12 @@ export interface Step {
 
 export function stepsOf(
   recipe: Recipe,
-  lines: IngredientLine[],
-  language: Language,
+  rows: ScaledRow[],
+  style: AmountStyle,
 ): Step[] {
-  return localize(recipe.steps, language).map((text, index) => {
+  const lines = ingredientLines(rows, style);
+
+  return localize(recipe.steps, style.language).map((text, index) => {
     const { rowIds = [], timerSec } = recipe.stepDetails[index] ?? {};
     return {
       number: index + 1,

@@ -35,6 +35,28 @@ export function groceriesForPlan(slots: Slot[], pantry: Grocery[]): Grocery[] {
   );
 }
 
+/** What "Add missing" has already put on the list for these meals' recipes. */
+export function alreadyListedFor(
+  slots: Slot[],
+  items: ShoppingItem[],
+): Grocery[] {
+  const recipeIds = [
+    ...new Set(
+      slots
+        .filter((slot) => !slot.takenFromPantry)
+        .map((slot) => slot.recipeId),
+    ),
+  ];
+
+  return items.map((item) => {
+    const size = recipeIds.reduce(
+      (sum, id) => sum + (item.missingByRecipe[id] ?? 0),
+      0,
+    );
+    return { ...item, qty: Math.min(item.qty, inUnit(size, item.unit)) };
+  });
+}
+
 export function groceryFor(canonicalKey: string, size: number): Grocery {
   const ingredient = getIngredient(canonicalKey);
   return {
