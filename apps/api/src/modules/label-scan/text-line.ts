@@ -28,6 +28,10 @@ export function textOf(glyphs: Glyph[]): string {
   return glyphs.map(({ character }) => character).join('');
 }
 
+export function moveRight(glyphs: Glyph[], distance: number): Glyph[] {
+  return glyphs.map((glyph) => ({ ...glyph, x: glyph.x + distance }));
+}
+
 /** The middle of the strip at `x`. Past its path's ends the strip runs straight on. */
 export function middleAt({ path }: Strip, x: number): number {
   const index = Math.max(

@@ -1,10 +1,9 @@
 import { median, sum } from '../../../statistics';
-import type { Strip, TextLine } from '../text-line';
-import { detectMarks, scaleForDetector, type Mark } from './detect';
+import { moveRight, type Strip, type TextLine } from '../text-line';
+import { scaleForDetector, type Mark } from './detect';
 import { boundsOf, tiltOf, toStrip } from './marks';
 import type { Models } from './models';
 import { crop, rotate, straighten, type Picture } from './picture';
-import { recognize, recognizeLine } from './recognize';
 
 /** A quick look at a small copy of a photo, to learn where its print is and how it lies. */
 interface Glance {
@@ -39,16 +38,23 @@ export async function readText(
   const upright = (await isUpsideDown(models, level))
     ? await rotate(closeUp, 180)
     : closeUp;
-  const strips = (await detectMarks(models, upright))
-    .filter(runsAcross)
-    .map(toStrip);
+  const strips = (await models.detect(upright)).filter(runsAcross).map(toStrip);
   if (strips.length > maxLines || sum(strips.map(lengthOf)) > maxPrintLength)
     return 'too-much-text';
 
-  const lines: TextLine[] = [];
-  for (const strip of strips)
-    lines.push(await recognizeLine(models, upright, strip));
+  const lines = await Promise.all(
+    strips.map((strip) => readStrip(models, upright, strip)),
+  );
   return lines.filter((line) => line.glyphs.length > 0);
+}
+
+async function readStrip(
+  models: Models,
+  picture: Picture,
+  strip: Strip,
+): Promise<TextLine> {
+  const glyphs = await models.recognize(straighten(picture, strip));
+  return { ...strip, glyphs: moveRight(glyphs, strip.left) };
 }
 
 async function glanceAt(models: Models, photo: Picture): Promise<Glance> {
@@ -56,7 +62,7 @@ async function glanceAt(models: Models, photo: Picture): Promise<Glance> {
     photo,
     Math.min(2, scaleToFill(photo, glancePixels)),
   );
-  return { photo, small, marks: await detectMarks(models, small) };
+  return { photo, small, marks: await models.detect(small) };
 }
 
 async function levelPrint(
@@ -104,7 +110,7 @@ async function isUpsideDown(
 ): Promise<boolean> {
   const certaintyOf = async (line: Picture): Promise<number> =>
     sum(
-      (await recognize(models, line)).map(({ confidence }) => confidence ** 4),
+      (await models.recognize(line)).map(({ confidence }) => confidence ** 4),
     );
 
   let lead = 0;
@@ -116,8 +122,11 @@ async function isUpsideDown(
       ...strip,
       right: Math.min(strip.right, strip.left + 7 * strip.height),
     });
-    lead +=
-      (await certaintyOf(await rotate(line, 180))) - (await certaintyOf(line));
+    const [asItIs, turned] = await Promise.all([
+      certaintyOf(line),
+      rotate(line, 180).then(certaintyOf),
+    ]);
+    lead += turned - asItIs;
     if (Math.abs(lead) > decisiveLead) break;
   }
   return lead > 0;
