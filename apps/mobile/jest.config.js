@@ -24,6 +24,8 @@ function projectFor(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(projectFor),
+  // The default leaves a core idle, which on two cores doubles the time.
+  maxWorkers: '100%',
   // The first test of a cold run also compiles the app.
   testTimeout: 120_000,
 };

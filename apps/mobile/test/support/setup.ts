@@ -1,3 +1,5 @@
+import { Dimensions } from 'react-native';
+
 // Hermes has none, so the app must bring its own.
 delete Intl.PluralRules;
 
@@ -20,6 +22,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: sized(100),
   };
 });
+
+// React Native's mock starts at double-size text.
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 // Stores are module state, which would otherwise carry over from test to test.
 const mockStores = [];

@@ -10,7 +10,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useLanguage } from '@/i18n/use-language';
 import type { SupplementValues } from '@/lib/routines/supplement';
 import {
@@ -92,6 +92,7 @@ function NutrientRow({
     control,
     name: `nutrients.${index}.kind`,
   });
+  const { fontScale } = useWindowDimensions();
   const row = index + 1;
   const rowName = t('supplements.nutrients.name', { row });
 
@@ -112,7 +113,7 @@ function NutrientRow({
         />
       </View>
       <View className="flex-row flex-wrap items-end gap-2">
-        <View className="min-w-20 flex-1">
+        <View className="flex-1" style={{ minWidth: 80 * fontScale }}>
           <TextField
             control={control}
             name={`nutrients.${index}.amount`}
@@ -121,7 +122,7 @@ function NutrientRow({
             inputMode="decimal"
           />
         </View>
-        <View className="min-w-16 flex-1">
+        <View className="flex-1" style={{ minWidth: 64 * fontScale }}>
           <TextField
             control={control}
             name={`nutrients.${index}.unit`}

@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Icon } from './icon';
 import { Text } from './text';
 
@@ -40,6 +40,9 @@ export function Row({
   leading,
   onPress,
 }: RowProps): ReactNode {
+  // Large text leaves no room for two columns.
+  const isStacked = useWindowDimensions().fontScale > 1.4;
+
   return (
     <Pressable
       role="button"
@@ -48,8 +51,11 @@ export function Row({
       className={`${rowClasses} active:opacity-60`}
     >
       {leading}
-      <RowText title={title} detail={detail} />
-      {value ? (
+      <RowText
+        title={title}
+        detail={isStacked ? [detail, value].filter(Boolean).join('\n') : detail}
+      />
+      {value && !isStacked ? (
         <Text variant="small" tone="muted" className="max-w-[45%] text-right">
           {value}
         </Text>
