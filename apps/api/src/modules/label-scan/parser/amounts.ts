@@ -13,6 +13,8 @@ export interface PrintedAmount {
 export type DecimalMark = '.' | ',';
 
 const colonyUnits = '(?:CFU|UFC|KBE|KVE|JTK)s?';
+const enzymeUnits =
+  'AGU ALU BGU CU DU FIP FU GDU HCU HUT PU SAPU SKB SPU SU XU'.split(' ');
 
 /** Each unit with its spellings, in the languages of labels and as text reading gets them wrong. */
 const unitSpellings = Object.entries({
@@ -24,6 +26,7 @@ const unitSpellings = Object.entries({
   IU: String.raw`[il]\.?[ue]\.?|u\.?[il]\.?|(?<= )1u|j\.m\.?`,
   ml: 'm[li]',
   g: 'gram(?:me?|o)?s?|gr?',
+  ...Object.fromEntries(enzymeUnits.map((unit) => [unit, unit])),
   kcal: 'kca[li]|kj',
   '%': '%',
 });
@@ -39,8 +42,8 @@ const number = [
   String.raw`(?<!\p{L})[oli](?:[.,]?\d+)*`,
 ].join('|');
 
-/** Digits that finish a number or a name, as in "1. 5", "B12" or "Omega 3", start no amount. */
-const insideName = String.raw`\d[.,]?|(?:^|\s)\d+[.,] |\p{L}-|(?:\b|vitamin[ae]?|co)(?:d(?=[23])|k(?=[12])|[bq] ?)|(?:omega|type) ?`;
+/** Digits that finish a number, a range or a name, as in "1. 5", "80-100", "B12" or "Omega 3", start no amount. */
+const insideName = String.raw`\d[.,]?|(?:^|\s)\d+(?:[.,] |-)|\p{L}-|(?:\b|vitamin[ae]?|co)(?:d(?=[23])|k(?=[12])|[bq] ?)|(?:omega|type) ?`;
 const anyUnit = unitSpellings.map(([, spelling]) => spelling).join('|');
 const equivalence = 'RAE|DFE|NE|RE|[aα]-? ?TE';
 
@@ -67,9 +70,12 @@ export function findAmounts(text: string): PrintedAmount[] {
     .sort((a, b) => a.start - b.start);
 }
 
-/** "Og" and "lmg" are misread amounts, but "lie" and "oui" are words. */
+/** "Og" and "lmg" are misread amounts, but "lie", "oui" and the "du" of "2 du" are words. */
 function isNoWord({ 0: text, groups }: RegExpExecArray): boolean {
-  return !groups?.digits || /\d|^[OolI] ?m?c?g$/.test(text);
+  const { digits, unit = '' } = groups ?? {};
+  if (enzymeUnits.includes(unit.toUpperCase()) && /[a-z]/.test(unit))
+    return false;
+  return !digits || /\d|^[OolI] ?m?c?g$/.test(text);
 }
 
 function toPrintedAmount({

@@ -1,5 +1,6 @@
 import { measuresNutrient } from './amounts';
 import type { Amount, Entry } from './entries';
+import { toName } from './names';
 
 type Span = Pick<Entry, 'left' | 'right'>;
 
@@ -7,7 +8,7 @@ type Span = Pick<Entry, 'left' | 'right'>;
 const maxIndent = 2.5;
 const lineSpacing = { least: 0.3, most: 2 };
 
-/** Stacks entries into runs of lines that start under one another, each in reading order. */
+/** Stacks entries into runs of lines that stand under one another, each in reading order. */
 export function findColumns(entries: Entry[], lineHeight: number): Entry[][] {
   const columns: Entry[][] = [];
   for (const entry of entries.toSorted((a, b) => a.level - b.level)) {
@@ -27,10 +28,18 @@ function isUnder(
 ): boolean {
   if (!above) return false;
   const drop = (entry.level - above.level) / lineHeight;
-  const indent = Math.abs(entry.left - above.left) / lineHeight;
-  return (
-    drop > lineSpacing.least && drop < lineSpacing.most && indent < maxIndent
-  );
+  if (drop <= lineSpacing.least || drop >= lineSpacing.most) return false;
+
+  const indent = (entry.left - above.left) / lineHeight;
+  if (Math.abs(indent) < maxIndent) return true;
+  if (above.amounts.length > 0) return false;
+
+  // A name that reaches into the column of amounts pushes its own amount down a line.
+  if (entry.words === '') return indent > 0 && entry.left < above.right;
+
+  const rightIndent = (above.right - entry.right) / lineHeight;
+  const isCentered = Math.abs(indent - rightIndent) < 1;
+  return isCentered && entry.amounts.length === 0;
 }
 
 /** Where a table gives amounts both per serving and per 100 g, this drops those per 100 g. */
@@ -84,10 +93,9 @@ function gapBetween(a: Span, b: Span): number {
 }
 
 function isPerHundredHeader({ words, amounts }: Entry): boolean {
-  return (
-    /^$|\b(?:per|pro|je|pour|par|por|na|w)$/i.test(words) &&
-    amounts.some(isHundred)
-  );
+  const saysPer = /^$|\b(?:per|pro|je|pour|par|por|na|w)$/i.test(words);
+  const headsColumns = amounts.length > 1 && !toName(words);
+  return (saysPer || headsColumns) && amounts.some(isHundred);
 }
 
 function isHundred({ digits, unit }: Amount): boolean {

@@ -31,6 +31,8 @@ const columnBreak = '\t';
 const maxWordGap = 0.4;
 /** Such as "(1,000 IU)" or "(67% DV)". */
 const noteAfterAmount = /^ ?\([^)\t]*\)/;
+/** Such as "Mix with 250 ml" or "Packed with 500 mg". */
+const sentenceBeforeAmount = /\b(?:with|in|into|of|mit|avec|dans|con) ?$/i;
 
 export function hasAmount({ amounts }: Entry): boolean {
   return amounts.some(measuresNutrient);
@@ -69,32 +71,35 @@ function joinCells(row: Cell[], lineHeight: number): RowGlyph[] {
   });
 }
 
-/** False for numbers that belong to a name: "Alpha GPC 50%", "Turmeric (475 mg curcuminoids)". */
+/** False for numbers in a sentence or a name: "Alpha GPC 50%", "Turmeric (475 mg curcuminoids)". */
 function standsAlone(
   { start, end, unit }: PrintedAmount,
   text: string,
 ): boolean {
   const before = text.slice(0, start).split(columnBreak).at(-1) ?? '';
   const [after = ''] = text.slice(end).split(columnBreak);
+  if (sentenceBeforeAmount.test(before)) return false;
 
-  // "Zinc (10 mg)" gives the amount, but "Zinc 10 mg (0.01 g)" only repeats it.
   const fillsBrackets = before.endsWith('(') && /^\)(?:$|[,.;*])/.test(after);
   if (fillsBrackets)
-    return (
-      bracketDepthAt(before) === 1 && !hasNutrientAmount(withoutBrackets(text))
-    );
+    return bracketDepthAt(before) === 1 && bracketsItsAmounts(text);
 
   if (bracketDepthAt(before) > 0 || closesBracket(after)) return false;
   return unit !== '%' || !/\p{L}/u.test(before) || hasNutrientAmount(before);
 }
 
+/** True for "Zinc (10 mg)", but not for "Zinc 10 mg (0.01 g)" or a list with other items. */
+function bracketsItsAmounts(row: string): boolean {
+  return !hasNutrientAmount(withoutBrackets(row)) && !/\p{L},/u.test(row);
+}
+
 /** Splits at column breaks, and keeps the parts that hold a word. */
 function toPhrases(glyphs: RowGlyph[]): Entry[] {
   const text = textOf(glyphs);
-  return [...text.matchAll(/[^\s*†‡·•.][^\t]*/g)]
+  return [...text.matchAll(/[^\s*†‡·•.][^\t]*[^\s(]/g)]
     .filter(([words]) => /\p{L}{2}|\b[BDKQ]\d/u.test(words))
     .map(({ 0: words, index }) =>
-      toPhrase(glyphs.slice(index, index + words.trimEnd().length)),
+      toPhrase(glyphs.slice(index, index + words.length)),
     );
 }
 

@@ -32,7 +32,7 @@ const mineralNames = [
 
 const vitamin = new RegExp(vitaminStems.join('|'), 'i');
 const mineral = new RegExp(
-  `^(?:elemental |total )?(?:${mineralNames.join('|')})$`,
+  `^(?:elemental |total )*(?:${mineralNames.join('|')})$`,
   'i',
 );
 

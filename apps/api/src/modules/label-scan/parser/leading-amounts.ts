@@ -2,6 +2,9 @@ import { measuresNutrient } from './amounts';
 import type { Entry } from './entries';
 import { leadIn, partOfRowAbove } from './phrases';
 
+const beforeName = /^(?:of|de|di) /;
+const afterName = / (?:and|und|et|y|per \w+\.?)$/;
+
 /** In "Contains 500 mg vitamin C and 10 mg zinc", each amount belongs to the words after it. */
 export function attachLeadingAmounts(
   row: Entry[],
@@ -18,7 +21,7 @@ export function attachLeadingAmounts(
     if (!next) return [];
     return {
       ...entry,
-      words: next.words.replace(/^(?:of|de|di) | (?:and|und|et|y)$/g, ''),
+      words: next.words.replace(beforeName, '').replace(afterName, ''),
       right: next.right,
     };
   });

@@ -1,4 +1,5 @@
 import { withoutBrackets } from './brackets';
+import { kindOf } from './kinds';
 import {
   ingredientsHeading,
   isBoilerplate,
@@ -11,12 +12,13 @@ import { mendSpelling } from './spelling';
 const maxWords = 9;
 /** A rule, a tick or the edge of the next column, read as a letter before the name. */
 const strayLetter = /^[^\WA-Z\dld] (?=\p{Lu})/u;
+const equivalentTo = /\s(?:equiv(?:alent|\.)?(?: ?to)?|providing)/i;
 const formOrSource =
   /[\s,](?:as|from|als|aus|como|sous forme|standardi[sz]ed)\s.*/;
 
 /** The nutrient that some words name, without its "(as …)" form, or undefined if they name none. */
 export function toName(words: string): string | undefined {
-  const phrase = withoutBrackets(mendSpelling(words))
+  const phrase = measuredPart(withoutBrackets(mendSpelling(words)))
     .replace(partOfRowAbove, '')
     .replace(leadIn, '')
     .replace(formOrSource, '');
@@ -27,6 +29,12 @@ export function toName(words: string): string | undefined {
     countWords(phrase) > maxWords ? phrase.replace(/[,:®™].*/, '') : phrase,
   );
   return isName(name) ? name + vitaminNote(name, words) : undefined;
+}
+
+/** In "Zinc oxide equiv. zinc 10 mg", the amount is that of the zinc. */
+function measuredPart(phrase: string): string {
+  const [, part = ''] = phrase.split(equivalentTo);
+  return kindOf(trim(part)) === 'ingredient' ? phrase : part;
 }
 
 function trim(phrase: string): string {

@@ -29,6 +29,10 @@ describe('a row', () => {
     ['Hierro (mg)   14   100', 'Hierro = 14 mg'],
     ['Includes 2 g Added Sugars   4%', 'Added Sugars = 2 g'],
     ['equiv. to magnesium 265 mg', 'magnesium = 265 mg'],
+    ['Zinc oxide equiv. zinc   8 mg', 'zinc = 8 mg'],
+    ['Std. to silymarin 80 mg', 'silymarin = 80 mg'],
+    ['Contains 40 mg of sodium per tablet.', 'sodium = 40 mg'],
+    ['Protease   20,000 HUT', 'Protease = 20000 HUT'],
     ['Daily Greens Blend   2 g', 'Daily Greens Blend = 2 g'],
   ])('reads "%s"', (row, expected) => {
     expect(read(row)).toEqual([expected]);
@@ -40,6 +44,9 @@ describe('a row', () => {
     ['VitaminBi2   6 mcg', 'Vitamin B12 = 6 mcg'],
     ['Biotin   5.000mcg', 'Biotin = 5000 mcg'],
     ['Potasslum 25mg', 'Potassium = 25 mg'],
+    ['VtK   33 mcg', 'Vit K = 33 mcg'],
+    ['Vitamin Be   4 mg', 'Vitamin B6 = 4 mg'],
+    ['B. lactis HNo19   2 Billion CFU', 'B. lactis HN019 = 2 Billion CFU'],
     ['Rutin...   .50 mg', 'Rutin = 50 mg'],
   ])('mends the misreading "%s"', (row, expected) => {
     expect(read(row)).toEqual([expected]);
@@ -58,6 +65,7 @@ describe('a row', () => {
     ['it has run into the name', 'Vitamin B126 mcg', 'Vitamin B126'],
     ['it is a power of ten', 'Lactobacillus   5 x 109 CFU', 'Lactobacillus'],
     ['a space has split its decimals', 'Manganese   1. 8 mg', 'Manganese'],
+    ['it is a range', 'Caffeine 80-100 mg', 'Caffeine 80-100'],
     ['only a percentage is printed', 'Calcium   2%', 'Calcium'],
   ])('gives no amount when %s', (_, row, name) => {
     expect(read(row)).toEqual([name]);
@@ -84,6 +92,12 @@ describe('a row', () => {
     'Net Wt 300 g',
     'Contenido: 20 viales de 10 ml',
     'Energy   51 kJ',
+    'Net 250 g',
+    'Mix with 250 ml water',
+    'Packed with 500 mg of vitamin C',
+    'derived from dry root min. 2.5 g',
+    'Article 2 du décret',
+    'Other ingredients: None.',
     'Take with 200 ml of water.',
     'A daily dose of 150 micrograms of selenium should not be exceeded.',
   ])('finds no nutrient in "%s"', (row) => {
@@ -112,6 +126,22 @@ describe('a panel', () => {
       Fer            140 mg         14 mg`;
 
     expect(read(label)).toEqual(['Glucides = 4.5 g', 'Fer = 14 mg']);
+  });
+
+  it('knows the column per 100 g by its heading alone', () => {
+    const label = `
+      Nährwerte   100 g    5 g
+      Zink        100 mg   5 mg`;
+
+    expect(read(label)).toEqual(['Zink = 5 mg']);
+  });
+
+  it('finds an amount that a long name pushed to the next line', () => {
+    const label = `
+      Vitamin B12 (as cyanocobalamin)
+                           2.4 mcg   100%`;
+
+    expect(read(label)).toEqual(['Vitamin B12 = 2.4 mcg']);
   });
 
   it('never takes a bare percentage for an amount that could not be read', () => {
@@ -203,6 +233,25 @@ describe('names without an amount', () => {
       'lipase',
       'lactase',
     ]);
+  });
+
+  it('come from a blend whose amount is in brackets', () => {
+    const label = `
+      Probiotic Blend (5 Billion CFU)
+       Lactobacillus casei`;
+
+    expect(read(label)).toEqual([
+      'Probiotic Blend = 5 Billion CFU',
+      'Lactobacillus casei',
+    ]);
+  });
+
+  it('come from a centered paragraph', () => {
+    const label = `
+      Other ingredients: pectin, citric
+                acid, beeswax.`;
+
+    expect(read(label)).toEqual(['pectin', 'citric acid', 'beeswax']);
   });
 
   it('come from the other ingredients, up to the next paragraph', () => {

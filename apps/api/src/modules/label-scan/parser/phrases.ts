@@ -8,8 +8,8 @@ function anyWord(...phrases: string[]): RegExp {
 }
 
 const panelWording = anyWord(
-  'servings?|serve|facts|amounts? per|daily values?|dv|nrv|rdi|rda|ri|reference|established|information|quantity',
-  'calories?|calorias|energy value|net (?:wt|weight)|contents|each|per|batch|lot|exp',
+  'servings?|serve|facts|amounts?(?: per)?|(?:daily|typical) values?|dv|nrv|rdi|rda|ri|reference|established|information|quantity',
+  'calories?|calorias|energy value|net(?: wt| weight)?|contents|each|per|batch|lot|exp',
   'portion|pro(?!-)|tagesdosis|tagesportion|nahrwerte?|inhalt|fullmenge|nettogewicht',
   'par|pour|valeurs?|vnr|poids|porcion|por|dosis|valor|valori|vrn|nett?o|porzione|dose|dagdosering',
   'contenu|contenido|contenuto|conteudo|inhoud',
@@ -21,8 +21,8 @@ const servingWording = anyWord(
 );
 
 const prose = anyWord(
-  'take|daily|day|adults?|children|your?|this|these|is|are|not|no(?!\\W*\\d)|may|should|if|use|keep|store|consult|about',
-  'supports|helps?|maintains?|directions?|warnings?|caution|suggested|manufactured|distributed|made|www|com',
+  'take|daily|day|adults?|children|your?|the|this|these|is|are|not|no(?!\\W*\\d)|may|should|if|use|keep|store|consult|about|none',
+  'add|dissolve|stir|supports|helps?|maintains?|directions?|warnings?|caution|suggested|manufactured|distributed|made|www|com',
   'taglich|nicht|einnehmen|ist|sind|jour|prendre|pas|est|tomar|dia|giorno|non(?!-)|niet',
 );
 
@@ -55,7 +55,7 @@ export const blendName =
 
 /** Introduces a row that is part of the one above: "of which sugars", "equiv. to vitamin D3". */
 export const partOfRowAbove =
-  /^\W*(?:of which|equiv(?:alent|\.)?(?: to)?|provid(?:ing|es)|containing|yielding|supplying|[il]nclud(?:es|ing)|incl\.|standardi[sz]ed (?:to contain|to|for)|davon|dont|de (?:las|los) cuales|di cui|dos quais|waarvan|varav|w tym)(?!\p{L})\W*/iu;
+  /^\W*(?:of which|equiv(?:alent|\.)?(?: to)?|provid(?:ing|es)|containing|yielding|supplying|[il]nclud(?:es|ing)|incl\.|(?:standardi[sz]ed|stand\.|std\.?) ?(?:to contain|to|for)|davon|dont|de (?:las|los) cuales|di cui|dos quais|waarvan|varav|w tym)(?!\p{L})\W*/iu;
 
 /** Opens a run of nutrients: "Each capsule contains", "Pro Kapsel:", "Calories 10,". */
 export const leadIn =
@@ -63,4 +63,4 @@ export const leadIn =
 
 /** Words that finish a name but are not one. */
 export const nameEnding =
-  /^(?:(?:acid|bark|berry|blend|complex|concentrate|dried|dry|ext|extract|flower|fresh|fruit|hcl|herb|hydrochloride|leaf|oil|peel|plant|powder|rhizome|root|seed|stem|whole|and|from|\d+:1)\W*)+$/i;
+  /^(?:(?:acid|bark|berry|blend|complex|conc|concentrate|derived|dried|dry|ext|extract|flower|fresh|fruit|hcl|herb|hydrochloride|leaf|min|oil|peel|plant|powder|rhizome|root|seed|stem|whole|and|from|\d+:1)\W*)+$/i;

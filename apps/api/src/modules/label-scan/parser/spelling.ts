@@ -1,6 +1,6 @@
 /** Words that labels print most. Any other word stays as it was read. */
 const knownWords = `
-  Vitamin Thiamin Thiamine Riboflavin Niacin Niacinamide Pantothenic Biotin Folate Folic Choline
+  Vitamin Vit Thiamin Thiamine Riboflavin Niacin Niacinamide Pantothenic Biotin Folate Folic Choline
   Calcium Iron Phosphorus Iodine Magnesium Zinc Selenium Copper Manganese Chromium Molybdenum
   Chloride Sodium Potassium Silicon Vanadium Inositol Inulin Isoleucine Lutein Caffeine Protein
   Cholesterol Dietary Soluble Ascorbic Cholecalciferol Lactobacillus Bifidobacterium Acidophilus
@@ -28,16 +28,19 @@ export function withoutAccents(text: string): string {
   return text.normalize('NFD').replace(/\p{M}/gu, '');
 }
 
-/** Mends misreadings such as "lodine", "Potasslum" and "VitaminBi2". */
+/** Mends misreadings such as "lodine", "Potasslum", "VitaminBi2" and the strain "HNoo1". */
 export function mendSpelling(text: string): string {
   return text
-    .replace(/\bVt(?= ?[A-K]\d*\b)/g, 'Vit')
     .replace(
-      /(?<=^|\s)(Vitamin[ae]?|Vit\.?|[A-Z]\.)(?=[A-K](?![a-z]{2})|(?<=\.)[a-z]{4})/g,
+      /(?<=^|\s)(Vitamin[ae]?|Vi?t\.?|[A-Z]\.)(?=[A-K](?![a-z]{2})|(?<=\.)[a-z]{4})/g,
       '$1 ',
     )
-    .replace(/\p{L}{3,}/gu, mendWord)
-    .replace(/(?<=\bvit\S* )B[il](?=2?\b)/gi, 'B1');
+    .replace(/\p{L}{2,}/gu, mendWord)
+    .replace(/(?<=\bvit\S* )B[il](?=2?\b)/gi, 'B1')
+    .replace(/(?<=\bvit\S* )Be\b/gi, 'B6')
+    .replace(/(?<=[A-Z]{2}-?\d*)[oO]+(?=\d)/g, (zeros) =>
+      '0'.repeat(zeros.length),
+    );
 }
 
 function mendWord(word: string): string {
