@@ -10,7 +10,7 @@ it('treats an empty setting as unset', () => {
 });
 
 it('names a setting that is no number', () => {
-  expect(() => readSettings({ SCAN_WORKERS: 'many' })).toThrow(
-    'SCAN_WORKERS must be a whole number, 1 or more.',
+  expect(() => readSettings({ SCAN_THREADS: 'many' })).toThrow(
+    'SCAN_THREADS must be a whole number, 1 or more.',
   );
 });

@@ -13,7 +13,6 @@ const settingsSchema = z.object({
   HOST: z.string().optional(),
   PORT: wholeNumber(3000, 0),
   TRUSTED_PROXIES: wholeNumber(0, 0),
-  SCAN_WORKERS: wholeNumber(1, 1),
   SCAN_THREADS: wholeNumber(2, 1),
   SCAN_QUEUE: wholeNumber(3, 1),
   RATE_WINDOW_SECONDS: wholeNumber(3600, 1),

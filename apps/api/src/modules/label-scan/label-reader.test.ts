@@ -8,7 +8,7 @@ const photo = Buffer.from('photo');
 async function startReader() {
   const worker = new URL('../../../test/crashing-worker.js', import.meta.url);
   const reader = await startLabelReader(
-    readSettings({ SCAN_WORKERS: '1', SCAN_QUEUE: '1' }),
+    readSettings({ SCAN_QUEUE: '1' }),
     pino({ enabled: false }),
     worker,
   );

@@ -1,53 +1,39 @@
-import type { Nutrient } from '@lovage/shared';
 import type { Logger } from 'pino';
-import { Piscina } from 'piscina';
 import type { Settings } from '../../settings';
-
-/** A label's rows, or the reason why the photo was not read. */
-export type ScanOutcome =
-  Nutrient[] | 'busy' | 'damaged-photo' | 'too-much-text';
+import { scanPhoto, type ScanOutcome } from './scan-photo';
+import { startWorkerPool } from './worker-pool';
 
 export interface LabelReader {
   read(jpeg: Uint8Array): Promise<ScanOutcome>;
   close(): Promise<void>;
 }
 
-export interface WorkerSettings {
-  threads: number;
-}
-
-/** Reads labels on worker threads, since a scan takes seconds. The pool replaces a worker that dies. */
+/** Reads one label at a time on worker threads, since a scan takes seconds. */
 export async function startLabelReader(
-  { SCAN_WORKERS, SCAN_THREADS, SCAN_QUEUE }: Settings,
+  { SCAN_THREADS, SCAN_QUEUE }: Settings,
   logger: Logger,
   worker = new URL('worker-entry.js', import.meta.url),
 ): Promise<LabelReader> {
-  const pool = new Piscina<Uint8Array, ScanOutcome>({
-    filename: worker.href,
-    minThreads: SCAN_WORKERS,
-    maxThreads: SCAN_WORKERS,
-    workerData: { threads: SCAN_THREADS } satisfies WorkerSettings,
-  });
-  pool.on('error', (error) =>
-    logger.error({ err: error }, 'A scan worker failed'),
-  );
-
-  // An empty photo each waits for the workers' models. Closing while they load aborts the process.
-  await Promise.all(pool.threads.map(() => pool.run(new Uint8Array())));
-
-  let openScans = 0;
+  const options = { worker, threads: SCAN_THREADS, logger };
+  const [forPhotos, forLines] = await Promise.all([
+    startWorkerPool(1, options),
+    startWorkerPool(SCAN_THREADS, options),
+  ]);
+  const openScans = new Set<Promise<ScanOutcome>>();
 
   return {
     async read(jpeg) {
-      if (openScans >= SCAN_WORKERS + SCAN_QUEUE) return 'busy';
+      if (openScans.size > SCAN_QUEUE) return 'busy';
 
-      openScans += 1;
-      try {
-        return await pool.run(jpeg);
-      } finally {
-        openScans -= 1;
-      }
+      const scan = Promise.allSettled(openScans).then(() =>
+        scanPhoto({ forPhotos, forLines }, jpeg),
+      );
+      openScans.add(scan);
+      return scan.finally(() => openScans.delete(scan));
     },
-    close: () => pool.close(),
+    async close() {
+      await Promise.allSettled(openScans);
+      await Promise.all([forPhotos.close(), forLines.close()]);
+    },
   };
 }

@@ -2,6 +2,5 @@
 import { register } from 'tsx/esm/api';
 
 register();
-const { scanPhoto } = await import('./worker.ts');
-
-export default scanPhoto;
+export const { cutOutLines, readLine, parseLabel } =
+  await import('./worker.ts');

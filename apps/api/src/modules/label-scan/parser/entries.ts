@@ -7,6 +7,7 @@ import {
 } from './amounts';
 import { bracketDepthAt, closesBracket, withoutBrackets } from './brackets';
 import type { Cell } from './cells';
+import { confidenceOf } from './legible-lines';
 
 export interface Amount extends PrintedAmount {
   left: number;
@@ -18,6 +19,8 @@ export interface Amount extends PrintedAmount {
 /** Words, and the amounts and percentages that follow them. A two-column panel has two on a row. */
 export interface Entry {
   words: string;
+  /** How surely the words were read. */
+  confidence: number;
   amounts: Amount[];
   left: number;
   right: number;
@@ -106,6 +109,7 @@ function toPhrases(glyphs: RowGlyph[]): Entry[] {
 function toPhrase(glyphs: RowGlyph[]): Entry {
   return {
     words: textOf(glyphs),
+    confidence: confidenceOf(glyphs),
     amounts: [],
     left: glyphs[0]?.x ?? 0,
     right: glyphs.at(-1)?.x ?? 0,

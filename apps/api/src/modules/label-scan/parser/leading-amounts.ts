@@ -22,6 +22,7 @@ export function attachLeadingAmounts(
     return {
       ...entry,
       words: next.words.replace(beforeName, '').replace(afterName, ''),
+      confidence: next.confidence,
       right: next.right,
     };
   });

@@ -21,15 +21,12 @@ const plainForms: Record<string, string> = {
 /** Drops smudges that were read as text, and evens out punctuation and spaces. */
 export function legibleLines(lines: TextLine[]): TextLine[] {
   return lines
-    .filter(isLegible)
+    .filter(({ glyphs }) => confidenceOf(glyphs) >= minLineConfidence)
     .map((line) => ({ ...line, glyphs: tidy(line.glyphs) }));
 }
 
-function isLegible({ glyphs }: TextLine): boolean {
-  return (
-    mean(glyphs.filter(isInk).map(({ confidence }) => confidence)) >=
-    minLineConfidence
-  );
+export function confidenceOf(glyphs: Glyph[]): number {
+  return mean(glyphs.filter(isInk).map(({ confidence }) => confidence));
 }
 
 function tidy(glyphs: Glyph[]): Glyph[] {

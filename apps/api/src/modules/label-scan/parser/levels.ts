@@ -99,9 +99,10 @@ function covariance(
 }
 
 function average(slopes: Slope[], valueOf: (slope: Slope) => number): number {
-  if (slopes.length === 0) return 0;
-  return (
-    sum(slopes.map((slope) => slope.weight * valueOf(slope))) /
-    sum(slopes.map(({ weight }) => weight))
-  );
+  let [total, totalWeight] = [0, 0];
+  for (const slope of slopes) {
+    total += slope.weight * valueOf(slope);
+    totalWeight += slope.weight;
+  }
+  return totalWeight === 0 ? 0 : total / totalWeight;
 }

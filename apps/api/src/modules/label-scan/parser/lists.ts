@@ -86,7 +86,7 @@ function splitList(text: string): string[] {
   );
   const last = splitOutsideBrackets(
     items.pop() ?? '',
-    /(?<!natural|mono-?) (?:and|und|et|y) /gi,
+    /(?<!natural|mono-?) (?:and|&|und|et|y) /gi,
   );
   return [...items, ...last].flatMap(
     (item) => toName(item.replace(beforeName, '')) ?? [],

@@ -12,9 +12,9 @@ import { mendSpelling } from './spelling';
 const maxWords = 9;
 /** A rule, a tick or the edge of the next column, read as a letter before the name. */
 const strayLetter = /^[^\WA-Z\dld] (?=\p{Lu})/u;
-const equivalentTo = /\s(?:equiv(?:alent|\.)?(?: ?to)?|providing)/i;
+const equivalentTo = /\s(?:equiv(?:alent|\.)?(?: ?to\b)?|providing)/i;
 const formOrSource =
-  /[\s,](?:as|from|als|aus|como|sous forme|standardi[sz]ed)\s.*/;
+  /[\s,](?:as|(?:derived |extracted )?from|als|aus|como|sous forme|standardi[sz]ed)\s.*/;
 
 /** The nutrient that some words name, without its "(as …)" form, or undefined if they name none. */
 export function toName(words: string): string | undefined {
@@ -64,13 +64,4 @@ function isName(name: string): boolean {
 function vitaminNote(name: string, words: string): string {
   const note = /\(vitamin[ae]? [A-K]\d{0,2}\)/i.exec(mendSpelling(words));
   return note && !/vitamin/i.test(name) ? ` ${note[0]}` : '';
-}
-
-/** A bilingual panel prints most names twice, as "Niacin / Niacina". This keeps the first of each. */
-export function keepFirstLanguage<Named extends { name: string }>(
-  rows: Named[],
-): Named[] {
-  const doubled = rows.filter(({ name }) => name.includes('/')).length;
-  if (doubled < 2 || doubled < rows.length / 3) return rows;
-  return rows.map((row) => ({ ...row, name: row.name.replace(/\s*\/.*/, '') }));
 }

@@ -33,6 +33,7 @@ describe('a row', () => {
     ['Std. to silymarin 80 mg', 'silymarin = 80 mg'],
     ['Contains 40 mg of sodium per tablet.', 'sodium = 40 mg'],
     ['Protease   20,000 HUT', 'Protease = 20000 HUT'],
+    ['Lutein extracted from marigold   6 mg', 'Lutein = 6 mg'],
     ['Daily Greens Blend   2 g', 'Daily Greens Blend = 2 g'],
   ])('reads "%s"', (row, expected) => {
     expect(read(row)).toEqual([expected]);
@@ -47,6 +48,7 @@ describe('a row', () => {
     ['VtK   33 mcg', 'Vit K = 33 mcg'],
     ['Vitamin Be   4 mg', 'Vitamin B6 = 4 mg'],
     ['B. lactis HNo19   2 Billion CFU', 'B. lactis HN019 = 2 Billion CFU'],
+    ['Equiv.to Vitamin D 1000IU', 'Vitamin D = 1000 IU'],
     ['Rutin...   .50 mg', 'Rutin = 50 mg'],
   ])('mends the misreading "%s"', (row, expected) => {
     expect(read(row)).toEqual([expected]);
@@ -71,11 +73,16 @@ describe('a row', () => {
     expect(read(row)).toEqual([name]);
   });
 
-  it('gives no amount when a digit was hard to read', () => {
+  it.each([
+    ['a digit', '8'],
+    ['the name', 'Zi'],
+  ])('gives no amount when %s was hard to read', (_, blurred) => {
     const lines = typeset('Zinc 18 mg').map((line) => ({
       ...line,
       glyphs: line.glyphs.map((glyph) =>
-        glyph.character === '8' ? { ...glyph, confidence: 0.4 } : glyph,
+        blurred.includes(glyph.character)
+          ? { ...glyph, confidence: 0.4 }
+          : glyph,
       ),
     }));
 
@@ -156,12 +163,12 @@ describe('a panel', () => {
   it('joins a name that wraps', () => {
     const label = `
       Milk Thistle (Silybum marianum)
-       Seed Extract                     80 mg
+       Seed Extract 70%                 80 mg
       Vitamin E (as d-alpha
        tocopheryl succinate)            20 mg`;
 
     expect(read(label)).toEqual([
-      'Milk Thistle Seed Extract = 80 mg',
+      'Milk Thistle Seed Extract 70% = 80 mg',
       'Vitamin E = 20 mg',
     ]);
   });
@@ -172,6 +179,15 @@ describe('a panel', () => {
       Sodium / Sodio 20 mg`;
 
     expect(read(label)).toEqual(['Niacin = 30 mg', 'Sodium = 20 mg']);
+  });
+
+  it('is bilingual however many members its blend lists', () => {
+    const label = `
+      Niacin / Niacina 30 mg
+      Blend / Mezcla 90 mg
+       apple, beet, carrot, ginger, kale`;
+
+    expect(read(label)).toContain('Niacin = 30 mg');
   });
 
   it.each([
@@ -243,6 +259,14 @@ describe('names without an amount', () => {
     expect(read(label)).toEqual([
       'Probiotic Blend = 5 Billion CFU',
       'Lactobacillus casei',
+    ]);
+  });
+
+  it('come from a list whose heading has a note', () => {
+    expect(read('Ingredients (by weight): water, pectin & salt')).toEqual([
+      'water',
+      'pectin',
+      'salt',
     ]);
   });
 

@@ -13,7 +13,7 @@ import { kindOf } from './kinds';
 import { attachLeadingAmounts } from './leading-amounts';
 import { legibleLines } from './legible-lines';
 import { isList, readBlendMembers, readIngredientLists } from './lists';
-import { keepFirstLanguage, toName } from './names';
+import { toName } from './names';
 import { blendName } from './phrases';
 import { findRows } from './rows';
 import { trustedAmount } from './trusted-amount';
@@ -54,7 +54,7 @@ function readPanel(column: Entry[], decimalMark: DecimalMark): Reading[] {
       return isRowWithoutAmount(name, column, index) ? withoutAmount(name) : [];
     }
 
-    const amount = trustedAmount(name, entry.amounts, decimalMark);
+    const amount = trustedAmount(name, entry, decimalMark);
     const row = amount ? { name, ...amount } : withoutAmount(name);
     const below = column.slice(index + 1);
     const isBlend = blendName.test(name) || isList(below[0]?.words ?? '');
@@ -83,6 +83,14 @@ function withoutAmount(name: string): Reading {
     amount: null,
     unit: null,
   };
+}
+
+/** A bilingual panel prints most names twice, as "Niacin / Niacina". This keeps the first of each. */
+function keepFirstLanguage(rows: Reading[]): Reading[] {
+  const measured = rows.filter(({ amount }) => amount !== null);
+  const doubled = measured.filter(({ name }) => name.includes('/')).length;
+  if (doubled < 2 || doubled < measured.length / 3) return rows;
+  return rows.map((row) => ({ ...row, name: row.name.replace(/\s*\/.*/, '') }));
 }
 
 /** A name without an amount adds nothing to the same name with one. */

@@ -21,7 +21,7 @@ const servingWording = anyWord(
 );
 
 const prose = anyWord(
-  'take|daily|day|adults?|children|your?|the|this|these|is|are|not|no(?!\\W*\\d)|may|should|if|use|keep|store|consult|about|none',
+  'take|daily|day|adults?|children|your?|for|the|this|these|is|are|not|no(?!\\W*\\d)|may|should|if|use|keep|store|consult|about|none',
   'add|dissolve|stir|supports|helps?|maintains?|directions?|warnings?|caution|suggested|manufactured|distributed|made|www|com',
   'taglich|nicht|einnehmen|ist|sind|jour|prendre|pas|est|tomar|dia|giorno|non(?!-)|niet',
 );
@@ -48,14 +48,14 @@ export const afterIngredients = anyWord(
 );
 
 export const ingredientsHeading =
-  /(?:[il1]ngr[eé]d[il1]ent(?:s|es|i|en)?|zutaten|ingredienser|sk[lt]adniki|icindekiler|excipients?) ?[:;]|^(?:other |inactive )?ingredients$/i;
+  /(?:[il1]ngr[eé]d[il1]ent(?:s|es|i|en)?|zutaten|ingredienser|sk[lt]adniki|icindekiler|excipients?) ?(?:\([^)]*\))?[:;]|^(?:other |inactive )?ingredients$/i;
 
 export const blendName =
   /blend|complex|matrix|formula\b|cultures|strains|mischung|komplex|m[eé]lange|mezcla|miscela|mistura/i;
 
 /** Introduces a row that is part of the one above: "of which sugars", "equiv. to vitamin D3". */
 export const partOfRowAbove =
-  /^\W*(?:of which|equiv(?:alent|\.)?(?: to)?|provid(?:ing|es)|containing|yielding|supplying|[il]nclud(?:es|ing)|incl\.|(?:standardi[sz]ed|stand\.|std\.?) ?(?:to contain|to|for)|davon|dont|de (?:las|los) cuales|di cui|dos quais|waarvan|varav|w tym)(?!\p{L})\W*/iu;
+  /^\W*(?:of which|equiv(?:alent|\.)?(?: ?to\b)?|provid(?:ing|es)|containing|yielding|supplying|[il]nclud(?:es|ing)|incl\.|(?:standardi[sz]ed|stand\.|std\.?) ?(?:to contain|to|for)|davon|dont|de (?:las|los) cuales|di cui|dos quais|waarvan|varav|w tym)(?!\p{L})\W*/iu;
 
 /** Opens a run of nutrients: "Each capsule contains", "Pro Kapsel:", "Calories 10,". */
 export const leadIn =
@@ -63,4 +63,4 @@ export const leadIn =
 
 /** Words that finish a name but are not one. */
 export const nameEnding =
-  /^(?:(?:acid|bark|berry|blend|complex|conc|concentrate|derived|dried|dry|ext|extract|flower|fresh|fruit|hcl|herb|hydrochloride|leaf|min|oil|peel|plant|powder|rhizome|root|seed|stem|whole|and|from|\d+:1)\W*)+$/i;
+  /^(?:(?:acid|bark|berry|blend|complex|conc|concentrate|derived|dried|dry|ext|extract|flower|fresh|fruit|hcl|herb|hydrochloride|leaf|min|oil|peel|plant|powder|rhizome|root|seed|stem|whole|and|from|\d+:1|\d+%)\W*)+$/i;

@@ -1,15 +1,19 @@
 import { measuresNutrient, valueOf, type DecimalMark } from './amounts';
 import { isMisread } from './daily-values';
-import type { Amount } from './entries';
+import type { Entry } from './entries';
 
 const minDigitConfidence = 0.6;
+/** A blurred name may be another nutrient's, or a serving size. */
+const minNameConfidence = 0.85;
 
 /** A row's first amount. A wrong one is worse than none, so any doubt leaves it to the user. */
 export function trustedAmount(
   name: string,
-  amounts: Amount[],
+  { amounts, confidence }: Entry,
   decimalMark: DecimalMark,
 ): { amount: number; unit: string } | undefined {
+  if (confidence < minNameConfidence) return undefined;
+
   const printed = amounts.find(measuresNutrient);
   if (!printed || printed.confidence < minDigitConfidence) return undefined;
 

@@ -52,7 +52,9 @@ function continuesName(above: Entry, line: Entry): boolean {
 
   if (hasAmount(above) && isBlendMember(line, above)) return false;
 
-  const endsOpen = /(?:[,&/-]|\b(?:and|of|from|with|as))$/.test(above.words);
+  const endsOpen = /(?:[,&/-]|\b(?:and|of|from|with|as|equiv\.))$/.test(
+    above.words,
+  );
   const startsMidName =
     /^\p{Lu}/u.test(mendSpelling(above.words)) &&
     /^\p{Ll}{2}/u.test(mendSpelling(line.words));

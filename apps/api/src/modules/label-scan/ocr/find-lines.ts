@@ -1,9 +1,16 @@
+import type { InferenceSession } from 'onnxruntime-node';
 import { median, sum } from '../../../statistics';
-import { moveRight, type Strip, type TextLine } from '../text-line';
-import { scaleForDetector, type Mark } from './detect';
+import type { Strip } from '../text-line';
+import { detectMarks, scaleForDetector, type Mark } from './detect';
 import { boundsOf, tiltOf, toStrip } from './marks';
-import type { Models } from './models';
 import { crop, rotate, straighten, type Picture } from './picture';
+import { recognize } from './recognize';
+
+/** A line of print, cut out and straightened. */
+export interface Cutout {
+  strip: Strip;
+  picture: Picture;
+}
 
 /** A quick look at a small copy of a photo, to learn where its print is and how it lies. */
 interface Glance {
@@ -23,61 +30,57 @@ const maxPrintLength = 2600;
 const maxLines = 400;
 
 /**
- * Turns a photo upright, enlarges its print, and reads every line. With a `direction` of 90 it
- * reads the print that runs across the rest instead.
+ * Turns a photo upright, enlarges its print, and cuts out every line. With a `direction` of 90 it
+ * takes the print that runs across the rest instead.
  */
-export async function readText(
-  models: Models,
+export async function findLines(
+  detector: InferenceSession,
   photo: Picture,
   direction: 0 | 90,
-): Promise<TextLine[] | 'too-much-text'> {
-  const level = await levelPrint(models, photo, direction);
+): Promise<Cutout[] | 'too-much-text'> {
+  const level = await levelPrint(detector, photo, direction);
   if (level.marks.length === 0) return [];
 
   const closeUp = await zoomToPrint(level);
-  const upright = (await isUpsideDown(models, level))
+  const upright = (await isUpsideDown(level))
     ? await rotate(closeUp, 180)
     : closeUp;
-  const strips = (await models.detect(upright)).filter(runsAcross).map(toStrip);
+  const strips = (await detectMarks(detector, upright))
+    .filter(runsAcross)
+    .map(toStrip);
   if (strips.length > maxLines || sum(strips.map(lengthOf)) > maxPrintLength)
     return 'too-much-text';
 
-  const lines = await Promise.all(
-    strips.map((strip) => readStrip(models, upright, strip)),
-  );
-  return lines.filter((line) => line.glyphs.length > 0);
+  return strips.map((strip) => ({
+    strip,
+    picture: straighten(upright, strip),
+  }));
 }
 
-async function readStrip(
-  models: Models,
-  picture: Picture,
-  strip: Strip,
-): Promise<TextLine> {
-  const glyphs = await models.recognize(straighten(picture, strip));
-  return { ...strip, glyphs: moveRight(glyphs, strip.left) };
-}
-
-async function glanceAt(models: Models, photo: Picture): Promise<Glance> {
+async function glanceAt(
+  detector: InferenceSession,
+  photo: Picture,
+): Promise<Glance> {
   const small = await scaleForDetector(
     photo,
     Math.min(2, scaleToFill(photo, glancePixels)),
   );
-  return { photo, small, marks: await models.detect(small) };
+  return { photo, small, marks: await detectMarks(detector, small) };
 }
 
 async function levelPrint(
-  models: Models,
+  detector: InferenceSession,
   photo: Picture,
   direction: number,
 ): Promise<Glance> {
-  const glance = await glanceAt(models, photo);
+  const glance = await glanceAt(detector, photo);
   const tilt = tiltOf(glance.marks) + direction;
   // A quarter turn loses no detail, so it is preferred where it comes close enough.
   const quarterTurn = Math.round(tilt / 90) * 90;
   const turn =
     Math.abs(tilt - quarterTurn) < toleratedTilt ? quarterTurn : tilt;
   const level =
-    turn === 0 ? glance : await glanceAt(models, await rotate(photo, -turn));
+    turn === 0 ? glance : await glanceAt(detector, await rotate(photo, -turn));
   return { ...level, marks: level.marks.filter(runsAcross) };
 }
 
@@ -104,15 +107,7 @@ async function zoomToPrint({ photo, small, marks }: Glance): Promise<Picture> {
 }
 
 /** Reads the start of the largest lines both ways up, and trusts the more confident reading. */
-async function isUpsideDown(
-  models: Models,
-  { small, marks }: Glance,
-): Promise<boolean> {
-  const certaintyOf = async (line: Picture): Promise<number> =>
-    sum(
-      (await models.recognize(line)).map(({ confidence }) => confidence ** 4),
-    );
-
+async function isUpsideDown({ small, marks }: Glance): Promise<boolean> {
   let lead = 0;
   for (const strip of marks
     .toSorted((a, b) => b.length - a.length)
@@ -122,14 +117,16 @@ async function isUpsideDown(
       ...strip,
       right: Math.min(strip.right, strip.left + 7 * strip.height),
     });
-    const [asItIs, turned] = await Promise.all([
-      certaintyOf(line),
-      rotate(line, 180).then(certaintyOf),
-    ]);
-    lead += turned - asItIs;
+    lead +=
+      (await certaintyOf(await rotate(line, 180))) - (await certaintyOf(line));
     if (Math.abs(lead) > decisiveLead) break;
   }
   return lead > 0;
+}
+
+async function certaintyOf(line: Picture): Promise<number> {
+  const glyphs = await recognize(line);
+  return sum(glyphs.map(({ confidence }) => confidence ** 4));
 }
 
 function scaleToFill({ width, height }: Picture, pixels: number): number {
