@@ -16,6 +16,7 @@ export default defineConfig({
   test: {
     // Screen tests end in .tsx and run under Jest, which has the phone presets.
     include: ['{apps,packages}/**/*.test.ts'],
+    maxWorkers: '100%',
     testTimeout: 60_000,
   },
 });

@@ -1,10 +1,5 @@
 /** These ship untranspiled, in addition to the packages that jest-expo knows of. */
-const untranspiled = [
-  'lucide-react-native',
-  '@shopify/flash-list',
-  '@formatjs',
-  '@hookform',
-];
+const untranspiled = ['@shopify/flash-list', '@formatjs', '@hookform'];
 
 function projectFor(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
@@ -14,6 +9,9 @@ function projectFor(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.test.tsx'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    moduleNameMapper: {
+      '^lucide-react-native/icons/': '<rootDir>/test/support/icon-stub.ts',
+    },
     resolver: 'react-native-worklets/jest/resolver',
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
