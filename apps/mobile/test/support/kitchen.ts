@@ -1,6 +1,4 @@
 import { findRecipe } from '@lovage/content';
-import { createAmountStyle } from '@/i18n/amount-style';
-import { createI18n } from '@/i18n/create-i18n';
 
 export function bundled(id) {
   const recipe = findRecipe(id);
@@ -35,5 +33,5 @@ export function planned(recipe, changes = {}) {
 }
 
 export function styleOf(language = 'en', system = 'metric') {
-  return createAmountStyle(createI18n(language).t, language, system);
+  return { language, system };
 }

@@ -115,3 +115,9 @@ describe('counted things', () => {
     expect(nameAmount(amount, ingredient, styleOf()).name).toBe(name);
   });
 });
+
+it('keeps a typed name as text, whatever it holds', () => {
+  expect(
+    nameAmount([{ qty: 2, unit: 'piece' }], '$& {{amount}}', styleOf()).phrase,
+  ).toBe('2 $& {{amount}}');
+});

@@ -3,25 +3,18 @@ import {
   type Ingredient,
   type Language,
   type Quantity,
-  type Unit,
 } from '@lovage/content';
+import { appStrings } from '@lovage/content/app-strings';
+import { cached } from '../cached';
 import { formatsFor } from '../locale/formats';
 import type { UnitSystem } from '../settings/settings';
-import { countedName, grammaticalCount } from './grammar';
-import type { Amount, Trace } from './round-amount';
+import { countedName, pluralForm } from './grammar';
+import type { Amount } from './round-amount';
 
 /** How one user reads amounts. */
 export interface AmountStyle {
   language: Language;
   system: UnitSystem;
-  withUnit(amount: string, unit: Exclude<Unit, 'piece'>, count: number): string;
-  withCounter(amount: string, counter: string): string;
-  withName(
-    amount: string,
-    name: string,
-    kind: 'measure' | 'count' | 'trace',
-  ): string;
-  trace(trace: Trace): string;
 }
 
 export interface NamedAmount {
@@ -34,6 +27,19 @@ export interface NamedAmount {
 
 const fractions: Record<number, string> = { 0.25: '¼', 0.5: '½', 0.75: '¾' };
 
+/** A stepper tap words some seventy strings, which would take i18next more than half a frame. */
+const wordsFor = cached((language: Language) => {
+  const english = appStrings.en.amounts;
+  const own = appStrings[language].amounts;
+  const of: Record<string, string> = { ...english.of, ...own.of };
+  return {
+    ...english,
+    ...own,
+    of,
+    withName: { ...english.withName, ...own.withName },
+  };
+});
+
 /** "1¼" for quarters, and the language's own decimals for anything else. */
 export function fractionText(value: number, language: Language): string {
   const fraction = fractions[value % 1];
@@ -45,13 +51,12 @@ export function fractionText(value: number, language: Language): string {
 export function amountText(
   amount: Amount,
   ingredient: Ingredient | undefined,
-  style: AmountStyle,
+  { language }: AmountStyle,
 ): string {
-  if (typeof amount === 'string') return style.trace(amount);
+  if (typeof amount === 'string') return wordsFor(language)[amount];
 
-  const counter =
-    ingredient && localize(ingredient.text, style.language).counter;
-  return amount.map((part) => quantityText(part, counter, style)).join(' ');
+  const counter = ingredient && localize(ingredient.text, language).counter;
+  return amount.map((part) => quantityText(part, counter, language)).join(' ');
 }
 
 /** An amount of an ingredient, or of something that is known only by its typed name. */
@@ -63,30 +68,38 @@ export function nameAmount(
   const isTrace = typeof rounded === 'string';
   const [first] = isTrace ? [] : rounded;
   const count = first?.unit === 'piece' ? first.qty : null;
+  const kind = count === null ? 'measure' : 'count';
+  const template = wordsFor(style.language).withName[isTrace ? 'trace' : kind];
+
   const isTyped = typeof of === 'string';
   const amount = amountText(rounded, isTyped ? undefined : of, style);
   const name = isTyped ? of : countedName(of, count, style.language);
-  const kind = count === null ? 'measure' : 'count';
-
-  return {
-    amount,
-    name,
-    phrase: style.withName(amount, name, isTrace ? 'trace' : kind),
-  };
+  return { amount, name, phrase: fill(template, { amount, name }) };
 }
 
 function quantityText(
   { qty, unit }: Quantity,
   counter: string | undefined,
-  style: AmountStyle,
+  language: Language,
 ): string {
-  const { language } = style;
+  const { of, counted } = wordsFor(language);
   const isDecimal = unit === 'kg' || unit === 'l';
-  const number = isDecimal
+  const amount = isDecimal
     ? formatsFor(language).number(qty)
     : fractionText(qty, language);
+  if (unit === 'piece')
+    return counter ? fill(counted, { amount, counter }) : amount;
 
-  if (unit !== 'piece')
-    return style.withUnit(number, unit, grammaticalCount(qty, language));
-  return counter ? style.withCounter(number, counter) : number;
+  const template =
+    of[unit] ??
+    of[`${unit}_${pluralForm(qty, language)}`] ??
+    `{{amount}} ${unit}`;
+  return fill(template, { amount });
+}
+
+function fill(template: string, values: Record<string, string>): string {
+  return template.replace(
+    /\{\{(\w+)\}\}/g,
+    (placeholder, name: string) => values[name] ?? placeholder,
+  );
 }

@@ -18,6 +18,13 @@ export function grammaticalCount(qty: number, language: Language): number {
   return qty < 1 && languageFacts[language].belowOneForm === 'one' ? 1 : qty;
 }
 
+export function pluralForm(
+  qty: number,
+  language: Language,
+): Intl.LDMLPluralRule {
+  return pluralFormsFor(language)(qty);
+}
+
 /** The name that follows a count: 1 jajko, 2 jajka, 5 jajek. What isn't counted has one name. */
 export function countedName(
   ingredient: Ingredient,
@@ -27,5 +34,5 @@ export function countedName(
   const { name, forms } = localize(ingredient.text, language);
   if (!forms || count === null) return name;
 
-  return forms[pluralFormsFor(language)(count)] ?? forms.other;
+  return forms[pluralForm(count, language)] ?? forms.other;
 }
