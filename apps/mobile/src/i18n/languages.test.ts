@@ -67,6 +67,10 @@ it.each([
   ).toBe(amount);
 });
 
+it('suggests the apple before the vinegar made from it', () => {
+  expect(suggestIngredients('maçã', 'pt')[0].canonicalKey).toBe('green-apple');
+});
+
 it('suggests an ingredient by its name in a third language', () => {
   expect(suggestIngredients('Eier', 'en')).toMatchObject([
     { canonicalKey: 'egg' },

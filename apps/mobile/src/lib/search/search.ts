@@ -4,8 +4,13 @@ import { mayHaveTypo, startsOneSlipAway } from './typo';
 
 export const longestQuery = 80;
 
-/** Each level outweighs any name's weight, so egg as an ingredient ranks above eggplant in a title. */
-const closeness = { wholeWord: 30, wordStart: 20, anywhere: 10 };
+/** A step of ten outweighs any name's weight, so egg as an ingredient ranks above eggplant in a title. */
+const closeness = {
+  firstWord: 30.1,
+  wholeWord: 30,
+  wordStart: 20,
+  anywhere: 10,
+};
 
 /** "Red onion" as one name outranks a red pepper beside an onion. A one-word name only settles ties. */
 const wholeNameBonus = { oneWord: 1, severalWords: 1000 };
@@ -107,6 +112,7 @@ function prefer<Value>(
 }
 
 function closenessOf(name: string, word: string): number {
+  if (name.startsWith(` ${word} `)) return closeness.firstWord;
   if (name.includes(` ${word} `)) return closeness.wholeWord;
   return name.includes(` ${word}`) ? closeness.wordStart : closeness.anywhere;
 }
