@@ -1,5 +1,6 @@
 import { findRecipe } from '@lovage/content';
 import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSlots } from '@/hooks/plan/use-plan';
@@ -11,8 +12,10 @@ import type { PlanSlot } from '@/lib/plan/plan-slot';
 import { timerLink, recipeLink } from '@/lib/recipes/recipe-links';
 import { TimerRow } from '../cook/timer-row';
 import { RecipePicture } from '../recipes/recipe-picture';
+import { Icon } from '../ui/icon';
 import { Row } from '../ui/row';
 import { Section } from '../ui/section';
+import { Tile } from '../ui/tile';
 
 export function TodaysMeals(): ReactNode {
   const { t } = useTranslation();
@@ -34,6 +37,11 @@ export function TodaysMeals(): ReactNode {
       {slots.length === 0 && (
         <Row
           title={t('planner.planToday')}
+          leading={
+            <Tile tint="sand">
+              <Icon icon={Plus} />
+            </Tile>
+          }
           onPress={() => router.navigate('/planner')}
         />
       )}

@@ -34,7 +34,7 @@ export const credits = [
     topic: 'libraries',
     lines: [
       'React, React Native, Expo, NativeWind, Reanimated, FlashList, react-native-svg, React Hook Form, Zod, Zustand, i18next, date-fns. MIT License.',
-      'Drizzle ORM. Apache License 2.0.',
+      'Drizzle ORM, PaddleOCR. Apache License 2.0.',
       'SQLite. Public domain.',
     ],
   },
