@@ -11,6 +11,7 @@ import {
   buildShoppingList,
   checkShoppingItem,
   addMissing,
+  editManualItem,
   listShopping,
   moveCheckedToPantry,
 } from './shopping';
@@ -99,6 +100,14 @@ describe('adding what is missing', () => {
       { qty: 8, source: 'manual' },
       { qty: 2, source: 'plan' },
     ]);
+  });
+
+  it('does not count the eggs of an item that was changed to lemons', () => {
+    addMissing(db, 'menemen', new Map([['egg', 8]]));
+    editManualItem(db, eggs()[0], grocery('lemon', 1));
+    addMissing(db, 'oyakodon', new Map([['lemon', 2]]));
+
+    expect(listShopping(db)).toMatchObject([{ canonicalKey: 'lemon', qty: 2 }]);
   });
 
   it('adds up what two recipes lack', () => {

@@ -86,12 +86,18 @@ export function addMissing(
   }
 }
 
+/** An item that becomes something else forgets what recipes asked of it. */
 export function editManualItem(
   db: Database,
-  id: number,
+  item: ShoppingItem,
   grocery: Grocery,
 ): void {
-  updateItem(db, id, { ...grocery, aisle: aisleOf(grocery) });
+  const isSameThing = combiningKey(item) === combiningKey(grocery);
+  updateItem(db, item.id, {
+    ...grocery,
+    aisle: aisleOf(grocery),
+    missingByRecipe: isSameThing ? item.missingByRecipe : {},
+  });
 }
 
 export function checkShoppingItem(

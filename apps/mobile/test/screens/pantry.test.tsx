@@ -109,6 +109,15 @@ describe('the form', () => {
     expect(screen.getByLabelText(/^Quantity/)).toHaveDisplayValue(quantity);
   });
 
+  it('keeps the 1 of "1 onoin" when the typo is put right', async () => {
+    const { db } = await launch('/pantry');
+    await type('Type an ingredient', '1 onoin');
+    for (const label of ['Enter the amount yourself', 'Onions', 'Save'])
+      await tap(label);
+
+    expect(listPantry(db)).toMatchObject([{ canonicalKey: 'onion', qty: 1 }]);
+  });
+
   it('edits a quantity', async () => {
     await launch('/pantry', holding(grocery('egg', 6)));
     await tap('Eggs, 6');

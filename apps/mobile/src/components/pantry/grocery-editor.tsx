@@ -60,7 +60,10 @@ export function GroceryEditor<Item extends Grocery>({
   function rename(text: string): void {
     const before = usualAmount(name, units, lang);
     const isAmountSet =
-      item || form.getValues('qty') !== before.qty || unit !== before.unit;
+      item ||
+      draft?.qty ||
+      form.getValues('qty') !== before.qty ||
+      unit !== before.unit;
     form.setValue('name', text, {
       shouldDirty: true,
       shouldValidate: text !== '',

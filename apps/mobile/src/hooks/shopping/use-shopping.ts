@@ -86,7 +86,7 @@ export function useShoppingActions(): ShoppingActions {
         (db) => addMissing(db, recipeId, shortfall),
         () => showToast(t('shopping.added')),
       ),
-    edit: ({ id }, grocery) => write((db) => editManualItem(db, id, grocery)),
+    edit: (item, grocery) => write((db) => editManualItem(db, item, grocery)),
     remove: (item) =>
       write(
         (db) => deleteShoppingItems(db, [item]),
